@@ -1,0 +1,13 @@
+// Saved data and backups are checked against these, so none may ever shrink.
+export const LIMITS = {
+  title: 120,
+  text: 500,
+  notes: 5000,
+  script: 20000,
+  paste: 100000,
+  perEvent: 200,
+  durationMin: 600,
+  daysBefore: 3650,
+  amountWhole: 999999999,
+  backupBytes: 128 * 1024 * 1024,
+};

@@ -1,0 +1,43 @@
+// Letters whose stroke or ligature Unicode does not decompose.
+const PLAIN_LETTERS = {
+  đ: 'd',
+  ø: 'o',
+  ł: 'l',
+  ı: 'i',
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+};
+
+export const countCharacters = text => [...text.normalize('NFC')].length;
+
+/** A one-line value as it is stored: composed, with single spaces. */
+export const tidyLine = text =>
+  text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** A value of several lines as it is stored: line breaks are kept. */
+export const tidyBlock = text =>
+  text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+
+/** Text with case, width and Latin accents removed, for searching. */
+export const foldText = text =>
+  tidyLine(
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[đøłıœæß]/g, letter => PLAIN_LETTERS[letter])
+      .replace(/[‘’]/g, "'"),
+  );
+
+/** Full-width and Devanagari digits and signs as ASCII. */
+export const plainDigits = text =>
+  text
+    .normalize('NFKC')
+    .replace(/[०-९]/g, digit => digit.charCodeAt(0) - '०'.charCodeAt(0));
+
+/** The number that a field of digits holds, or NaN. */
+export function readWholeNumber(text) {
+  const digits = plainDigits(text).trim();
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
