@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">McEvents</string>
+    <string name="app_name">MC Events</string>
 </resources>
