@@ -62,10 +62,17 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['i18next'],
   env: {es2022: true},
-  globals: {Intl: 'readonly', TextDecoder: 'readonly', TextEncoder: 'readonly'},
+  globals: {
+    Intl: 'readonly',
+    performance: 'readonly',
+    TextDecoder: 'readonly',
+    TextEncoder: 'readonly',
+  },
   ignorePatterns: ['build/', '!.*.js'],
   rules: {
     curly: 'off',
+    'react/react-in-jsx-scope': 'off',
+    'no-shadow': ['error', {ignoreOnInitialization: true}],
     'no-console': 'error',
     'no-undef': 'error',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],

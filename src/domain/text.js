@@ -41,3 +41,11 @@ export function readWholeNumber(text) {
   const digits = plainDigits(text).trim();
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
+
+/** Drops the direction and zero-width marks that come along with copied text. */
+export const withoutInvisibles = text =>
+  text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
+
+/** More of a long text than one line can show, without laying out all of it. */
+export const previewOf = text =>
+  tidyLine(text.slice(0, 300).replace(/[\ud800-\udbff]$/, ''));

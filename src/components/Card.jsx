@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+import {useColors} from '../hooks/useLook';
+import {RADIUS, SPACE} from '../theme/metrics';
+import {Touch} from './Touch';
+
+export function Card({style, onPress, ...props}) {
+  const colors = useColors();
+  const look = [
+    styles.card,
+    {backgroundColor: colors.card, boxShadow: colors.softShadow},
+    style,
+  ];
+  return onPress ? (
+    <Touch onPress={onPress} style={look} {...props} />
+  ) : (
+    <View style={look} {...props} />
+  );
+}
+
+/** One row of a long card, so that a list can draw the card row by row. */
+export function CardRow({first, last, style, ...props}) {
+  const backgroundColor = useColors().card;
+  return (
+    <View
+      style={[
+        styles.row,
+        first && styles.first,
+        last && styles.last,
+        {backgroundColor},
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: SPACE.gutter,
+    marginBottom: SPACE.gutter,
+    padding: SPACE.md,
+    gap: 10,
+    borderRadius: RADIUS.card,
+  },
+  row: {marginHorizontal: SPACE.gutter},
+  first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
+  last: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+});

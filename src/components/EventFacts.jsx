@@ -1,0 +1,56 @@
+import {StyleSheet, View} from 'react-native';
+import {TYPE_ICONS} from '../data/options';
+import {isOverdue} from '../domain/events';
+import {useRecord} from '../hooks/useData';
+import {joinFacts, useWords} from '../hooks/useWords';
+import {IconDisc} from './EmptyState';
+import {layout} from './layout';
+import {StatusTag, Tag} from './Tag';
+import {Txt} from './Txt';
+
+/** An event's title and main facts. `full` shows every word, and the end time. */
+export function EventFacts({event, today, full, children}) {
+  const {t, format} = useWords();
+  const client = useRecord('clients', event.clientId);
+  const times = [event.startTime, full && event.endTime]
+    .filter(Boolean)
+    .map(format.time);
+  const lines = full ? undefined : 1;
+  return (
+    <>
+      <View style={[layout.wrap, layout.spread]}>
+        <View style={[layout.row, styles.name]}>
+          <View role="img" aria-label={t(`type.${event.type}`)}>
+            <IconDisc icon={TYPE_ICONS[event.type]} tone="neutral" size={36} />
+          </View>
+          <Txt
+            type={full ? 'title' : 'heading'}
+            role={full ? 'heading' : undefined}
+            numberOfLines={full ? undefined : 2}
+            style={layout.shrink}>
+            {event.title}
+          </Txt>
+        </View>
+        <StatusTag status={event.status} />
+      </View>
+      <View style={layout.wrap}>
+        <Tag
+          icon="calendar-outline"
+          label={joinFacts([format.day(event.date, today), times.join('–')])}
+        />
+        {event.venue !== '' && (
+          <Tag icon="map-marker-outline" label={event.venue} lines={lines} />
+        )}
+        {client && (
+          <Tag icon="account-outline" label={client.name} lines={lines} />
+        )}
+        {children}
+        {isOverdue(event, today) && (
+          <Tag tone="high" icon="alert-outline" label={t('events.overdue')} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({name: {maxWidth: '100%'}});

@@ -1,0 +1,124 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useColors} from '../hooks/useLook';
+import {useWords} from '../hooks/useWords';
+import {RADIUS, SPACE, TARGET} from '../theme/metrics';
+import {IconButton} from './Buttons';
+import {Glyph} from './Glyph';
+import {layout} from './layout';
+import {Txt} from './Txt';
+
+const MOTIFS = [
+  'microphone-outline',
+  'star-outline',
+  'glass-flute',
+  'music-note-outline',
+  'ring',
+  'party-popper',
+];
+
+const Pattern = memo(({rows}) => (
+  <View style={styles.pattern}>
+    {Array.from({length: rows}, (_, row) => (
+      <View key={row} style={[styles.motifs, row % 2 === 1 && styles.shifted]}>
+        {MOTIFS.map((__, at) => (
+          <Glyph
+            key={at}
+            name={MOTIFS[(at + row * 2) % MOTIFS.length]}
+            tone="headerPattern"
+            style={at % 2 ? styles.leansLeft : styles.leansRight}
+          />
+        ))}
+      </View>
+    ))}
+  </View>
+));
+
+/**
+ * The navy header. A tab's is `large` and has no way back; a detail screen's is
+ * `square`, because its card carries on below (see HeaderCard).
+ */
+export function Header({title, large, square, actions, children}) {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  const paddingTop = useSafeAreaInsets().top + SPACE.sm;
+  return (
+    <View
+      style={[
+        styles.header,
+        !square && styles.rounded,
+        {backgroundColor: useColors().header, paddingTop},
+      ]}>
+      <Pattern rows={children ? 4 : 2} />
+      <View style={[layout.row, styles.bar]}>
+        {!large && (
+          <IconButton
+            kind="header"
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={[layout.fill, styles.title]}>
+          {title && (
+            <Txt
+              type={large ? 'screenTitle' : 'title'}
+              tone="onHeader"
+              role="heading"
+              maxScale={1.3}
+              numberOfLines={2}>
+              {title}
+            </Txt>
+          )}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The foot of a square header, with a card overlapping it. It scrolls away. */
+export function HeaderCard({children}) {
+  return (
+    <View>
+      <View
+        style={[
+          styles.foot,
+          styles.rounded,
+          {backgroundColor: useColors().header},
+        ]}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: SPACE.gutter,
+    paddingBottom: SPACE.sm,
+    gap: SPACE.xs,
+    overflow: 'hidden',
+  },
+  rounded: {
+    paddingBottom: SPACE.md,
+    borderBottomLeftRadius: RADIUS.header,
+    borderBottomRightRadius: RADIUS.header,
+  },
+  bar: {minHeight: TARGET},
+  title: {paddingLeft: SPACE.sm},
+  foot: {position: 'absolute', top: 0, left: 0, right: 0, height: 48},
+  pattern: {
+    ...StyleSheet.absoluteFill,
+    gap: 20,
+    paddingTop: SPACE.sm,
+    pointerEvents: 'none',
+  },
+  motifs: {flexDirection: 'row', justifyContent: 'space-around'},
+  shifted: {transform: [{translateX: 28}]},
+  leansLeft: {transform: [{rotate: '-14deg'}]},
+  leansRight: {transform: [{rotate: '12deg'}]},
+});

@@ -1,0 +1,67 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useColors} from '../hooks/useLook';
+import {useWords} from '../hooks/useWords';
+import {RADIUS} from '../theme/metrics';
+import {IconButton} from './Buttons';
+import {Input} from './form/Input';
+import {Glyph} from './Glyph';
+
+export function SearchField({label, onChange, inHeader}) {
+  const {t} = useWords();
+  const colors = useColors();
+  const input = useRef(null);
+  const [filled, setFilled] = useState(false);
+  const [ground, tone, hint] = inHeader
+    ? ['headerControl', 'onHeader', 'onHeaderMuted']
+    : ['soft', 'text', 'muted'];
+
+  function change(text) {
+    setFilled(text !== '');
+    onChange(text);
+  }
+  function clear() {
+    input.current.clear();
+    change('');
+  }
+
+  return (
+    <View style={styles.search}>
+      <Input
+        ref={input}
+        label={label}
+        placeholder={label}
+        placeholderTextColor={colors[hint]}
+        onChangeText={change}
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[
+          styles.input,
+          {color: colors[tone], backgroundColor: colors[ground]},
+        ]}
+      />
+      <Glyph name="magnify" tone={tone} style={styles.lens} />
+      {filled && (
+        <IconButton
+          kind={inHeader ? 'header' : 'bare'}
+          icon="close"
+          label={t('common.clear')}
+          onPress={clear}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {justifyContent: 'center'},
+  input: {
+    borderWidth: 0,
+    borderRadius: RADIUS.pill,
+    paddingLeft: 44,
+    paddingRight: 44,
+  },
+  lens: {position: 'absolute', left: 14, pointerEvents: 'none'},
+  clear: {position: 'absolute', right: 0},
+});

@@ -1,0 +1,80 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {setTaskDone} from '../domain/changes/tasks';
+import {tasksOf} from '../domain/slices';
+import {useCommit} from '../hooks/useCommit';
+import {useRecord} from '../hooks/useData';
+import {useWords} from '../hooks/useWords';
+import {SPACE} from '../theme/metrics';
+import {CheckBox} from './CheckBox';
+import {dueText} from './dueText';
+import {layout} from './layout';
+import {Touch} from './Touch';
+import {Txt} from './Txt';
+
+/**
+ * A tickable task. It follows its own record, so a tick draws only this row.
+ * Its text calls `onOpen`, or ticks it where there is none.
+ */
+export const TaskRow = memo(function TaskRow({
+  event,
+  id,
+  today,
+  namesEvent,
+  onOpen,
+}) {
+  const words = useWords();
+  const commit = useCommit();
+  const task = useRecord(tasksOf(event.id), id);
+  if (!task) return null;
+
+  const {t} = words;
+  const due = dueText(words, task, event, today);
+  const priority = t('task.priorityIs', {
+    priority: t(`priority.${task.priority}`),
+  });
+  const setDone = done => commit(setTaskDone(task, done));
+  return (
+    <View testID="task-row" style={styles.row}>
+      <CheckBox
+        testID="task-check"
+        label={[task.title, priority, due?.text, namesEvent && event.title]
+          .filter(Boolean)
+          .join(', ')}
+        checked={task.done}
+        onChange={setDone}
+      />
+      <Touch
+        aria-label={onOpen && t('common.optionsFor', {title: task.title})}
+        onPress={() => (onOpen ? onOpen(task) : setDone(!task.done))}
+        style={styles.text}>
+        <Txt
+          testID="task-title"
+          tone={task.done ? 'muted' : 'text'}
+          style={task.done && layout.struck}>
+          {task.title}
+        </Txt>
+        {due && (
+          // A past date is reworded by a tick; one line keeps the row's height.
+          <Txt
+            type="small"
+            tone={due.tone}
+            numberOfLines={due.past ? 1 : undefined}
+            maxScale={due.past ? 1.5 : undefined}>
+            {due.text}
+          </Txt>
+        )}
+        {namesEvent && (
+          <Txt type="tag" tone="low">
+            {event.title}
+          </Txt>
+        )}
+      </Touch>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  text: {flex: 1, gap: 1, paddingVertical: 7, paddingRight: SPACE.md},
+});

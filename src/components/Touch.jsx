@@ -1,0 +1,23 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {TARGET} from '../theme/metrics';
+
+/** Anything that can be tapped: large enough for a thumb, and it shows the press. */
+export function Touch({style, disabled, ...props}) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({pressed}) => [
+        styles.target,
+        style,
+        (pressed || disabled) && styles.dimmed,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minHeight: TARGET, minWidth: TARGET, justifyContent: 'center'},
+  dimmed: {opacity: 0.55},
+});

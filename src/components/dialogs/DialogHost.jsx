@@ -1,0 +1,79 @@
+import {useEffect, useRef, useSyncExternalStore} from 'react';
+import {Keyboard, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {Modal} from 'react-native-paper';
+import {useColors} from '../../hooks/useLook';
+import {useWords} from '../../hooks/useWords';
+import {currentDialog, watchDialog} from '../../services/dialogs';
+import {RADIUS, SPACE} from '../../theme/metrics';
+import {layout} from '../layout';
+
+function Dialog({dialog: {Content, props, close, dismissable}}) {
+  const {t} = useWords();
+  const card = useRef(null);
+  useEffect(() => {
+    Keyboard.dismiss();
+    card.current.focus();
+  }, []);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <View style={layout.fill}>
+        <Modal
+          visible
+          dismissable={dismissable}
+          onDismiss={() => close()}
+          overlayAccessibilityLabel={t('common.close')}
+          style={styles.place}
+          contentContainerStyle={styles.frame}>
+          <View
+            ref={card}
+            role="dialog"
+            aria-modal
+            aria-label={props.title}
+            tabIndex={-1}
+            style={[styles.card, {backgroundColor: useColors().card}]}>
+            <Content {...props} close={close} />
+          </View>
+        </Modal>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * Draws the open dialog over the app. It is no native modal, because iOS cannot
+ * present the share sheet or a picker while one of those is closing.
+ */
+export function DialogHost({children}) {
+  const dialog = useSyncExternalStore(watchDialog, currentDialog);
+  const covered = dialog !== null;
+  return (
+    <>
+      <View
+        style={layout.fill}
+        collapsable={false}
+        aria-hidden={covered}
+        inert={covered}>
+        {children}
+      </View>
+      {covered && <Dialog key={dialog.key} dialog={dialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {padding: SPACE.md, alignItems: 'center'},
+  frame: {
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '100%',
+    flexShrink: 1,
+    borderRadius: RADIUS.card,
+  },
+  card: {
+    flexShrink: 1,
+    padding: SPACE.md,
+    gap: SPACE.gutter,
+    borderRadius: RADIUS.card,
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,82 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useWords} from '../../hooks/useWords';
+import {openDialog} from '../../services/dialogs';
+import {SPACE} from '../../theme/metrics';
+import {Button} from '../Buttons';
+import {IconDisc} from '../EmptyState';
+import {layout} from '../layout';
+import {Txt} from '../Txt';
+
+/** Two buttons side by side, or one above the other when their text is large. */
+export function DialogButtons({yes, no, danger, onYes, onNo}) {
+  const {t} = useWords();
+  return (
+    <View style={styles.buttons}>
+      {no !== null && (
+        <Button
+          kind="soft"
+          label={no ?? t('common.cancel')}
+          testID="confirm-no"
+          onPress={onNo}
+          style={styles.button}
+        />
+      )}
+      <Button
+        kind={danger ? 'danger' : 'primary'}
+        label={yes}
+        testID="confirm-yes"
+        onPress={onYes}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+function Question({icon, title, message, extra, close, ...buttons}) {
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+        <View style={styles.icon}>
+          <IconDisc
+            icon={icon}
+            tone={buttons.danger ? 'high' : 'low'}
+            size={56}
+          />
+        </View>
+        <Txt type="title" role="heading" maxScale={1.5} style={layout.centred}>
+          {title}
+        </Txt>
+        {message && (
+          <Txt tone="muted" size={15} style={layout.centred}>
+            {message}
+          </Txt>
+        )}
+        {extra}
+      </ScrollView>
+      <DialogButtons
+        {...buttons}
+        onYes={() => close(true)}
+        onNo={() => close(false)}
+      />
+    </>
+  );
+}
+
+/** Resolves truthy on yes. With `no: null` there is only the one button. */
+export const confirm = question => openDialog(Question, question);
+
+export const confirmDelete = (t, title, message) =>
+  confirm({
+    icon: 'trash-can-outline',
+    danger: true,
+    title,
+    message,
+    yes: t('common.delete'),
+  });
+
+const styles = StyleSheet.create({
+  body: {gap: SPACE.sm, paddingVertical: SPACE.sm},
+  icon: {alignItems: 'center'},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  button: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
+});

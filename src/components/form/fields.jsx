@@ -1,0 +1,118 @@
+import {StyleSheet, View} from 'react-native';
+import {isDay, isTime} from '../../domain/dates';
+import {useIsDark} from '../../hooks/useLook';
+import {useWords} from '../../hooks/useWords';
+import {DateTimeInput} from '../../services/device/DateTimeInput';
+import {IconButton} from '../Buttons';
+import {Glyph} from '../Glyph';
+import {layout} from '../layout';
+import {Pills} from '../Pills';
+import {Touch} from '../Touch';
+import {Txt} from '../Txt';
+import {FieldFrame} from './FieldFrame';
+import {Input, useFieldStyle} from './Input';
+import {useFormField} from './useFormField';
+
+export function TextField({name, label, hint, ...input}) {
+  const {value, setValue, reveal, frame} = useFormField(name);
+  return (
+    <FieldFrame label={label} hint={hint} {...frame}>
+      <Input
+        label={label}
+        initial={value}
+        invalid={Boolean(frame.problem)}
+        onChangeText={setValue}
+        onFocus={reveal}
+        style={input.multiline && styles.block}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}
+
+export function PillsField({name, label, options, ground}) {
+  const {value, setValue, frame} = useFormField(name);
+  return (
+    <FieldFrame label={label} {...frame}>
+      <Pills
+        label={label}
+        options={options}
+        value={value}
+        onChange={setValue}
+        ground={ground}
+      />
+    </FieldFrame>
+  );
+}
+
+/** A day or a time. `suggested` is where the picker starts while it is empty. */
+export function DateTimeField({
+  name,
+  label,
+  mode,
+  suggested,
+  optional,
+  hint,
+  hintTone,
+}) {
+  const {t, format, language} = useWords();
+  const {value, setValue, frame} = useFormField(name);
+  const inWords = mode === 'date' ? format.day : format.time;
+  return (
+    <FieldFrame label={label} hint={hint} hintTone={hintTone} {...frame}>
+      <View style={[layout.row, styles.top]}>
+        <View style={layout.fill}>
+          <DateTimeInput
+            mode={mode}
+            label={label}
+            value={value}
+            suggested={suggested}
+            shown={
+              isDay(value) || isTime(value)
+                ? inWords(value)
+                : t('common.choose')
+            }
+            language={language}
+            dark={useIsDark()}
+            onChange={setValue}
+            style={useFieldStyle(frame.problem)}
+          />
+        </View>
+        {optional && value !== '' && (
+          <IconButton
+            icon="close"
+            label={t('common.clear')}
+            onPress={() => setValue('')}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+/** A field that opens a list; `pick` resolves with the new value, or undefined. */
+export function PickField({name, label, describe, pick}) {
+  const {value, setValue, frame} = useFormField(name);
+  const [box, , colours] = useFieldStyle(frame.problem);
+  const {backgroundColor, borderColor} = colours;
+  async function onPress() {
+    const picked = await pick(value);
+    if (picked !== undefined) setValue(picked);
+  }
+  return (
+    <FieldFrame label={label} {...frame}>
+      <Touch
+        aria-label={`${label}, ${describe(value)}`}
+        onPress={onPress}
+        style={[box, layout.row, {backgroundColor, borderColor}]}>
+        <Txt style={layout.fill}>{describe(value)}</Txt>
+        <Glyph name="chevron-down" tone="muted" />
+      </Touch>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {minHeight: 112, maxHeight: 220, textAlignVertical: 'top'},
+  top: {alignItems: 'flex-start'},
+});

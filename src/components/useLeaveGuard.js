@@ -1,0 +1,30 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useWords} from '../hooks/useWords';
+import {confirm} from './dialogs/confirm';
+
+/**
+ * Asks before the screen is left while `guarded`, by any way back. Gives
+ * `leave(go)`, which goes without asking.
+ */
+export function useLeaveGuard(guarded, question) {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  usePreventRemove(guarded, async ({data}) => {
+    const discard = {
+      icon: 'alert-outline',
+      danger: true,
+      title: t('discard.title'),
+      message: t('discard.message'),
+      yes: t('discard.yes'),
+      no: t('discard.no'),
+    };
+    if (allowed.current || (await confirm(question ?? discard)))
+      navigation.dispatch(data.action);
+  });
+  return go => {
+    allowed.current = true;
+    go();
+  };
+}

@@ -1,0 +1,44 @@
+import {useCallback, useRef} from 'react';
+import {SPACE} from '../theme/metrics';
+
+/**
+ * Keeps a child of a ScrollView in sight. `reveal` scrolls as little as shows
+ * it, and does so again when the keyboard takes room from the view.
+ */
+export function useRevealScroll() {
+  const scroll = useRef(null);
+  const content = useRef(null);
+  const view = useRef({top: 0, height: 0, target: null});
+
+  const reveal = useCallback(target => {
+    view.current.target = target;
+    if (!target || !content.current || view.current.height === 0) return;
+    target.measureLayout(content.current, (_x, y, _width, height) => {
+      const {top, height: room} = view.current;
+      const highest = y - SPACE.sm;
+      const next = Math.min(
+        highest,
+        Math.max(top, y + height + SPACE.sm - room),
+      );
+      if (next === top) return;
+      view.current.top = next;
+      scroll.current?.scrollTo({y: Math.max(0, next), animated: false});
+    });
+  }, []);
+
+  const scrollProps = {
+    ref: scroll,
+    innerViewRef: content,
+    scrollEventThrottle: 32,
+    keyboardShouldPersistTaps: 'handled',
+    onScroll: event => (view.current.top = event.nativeEvent.contentOffset.y),
+    onScrollBeginDrag: () => (view.current.target = null),
+    onLayout({nativeEvent: {layout}}) {
+      const {height, target} = view.current;
+      view.current.height = layout.height;
+      if (layout.height > 0 && (height === 0 || layout.height < height))
+        reveal(target);
+    },
+  };
+  return {reveal, scrollProps};
+}

@@ -1,0 +1,44 @@
+import {datedFor} from '../dueDates';
+import {findById, updateById, withoutId} from '../lists';
+import {segmentsOf, tasksOf} from '../slices';
+import {checked, mustFind, stamped, upsert} from './common';
+
+export const saveEvent = (fields, now) => ({
+  reads: [tasksOf(fields.id)],
+  apply(get) {
+    const events = get('events');
+    const event = stamped('events', events, fields, now);
+    if (event.clientId !== null) mustFind(get('clients'), event.clientId);
+    const saved = {events: upsert(events, event)};
+    if (findById(events, event.id)?.date === event.date) return saved;
+    const key = tasksOf(event.id);
+    return {
+      ...saved,
+      [key]: get(key).map(task => checked('tasks', datedFor(task, event.date))),
+    };
+  },
+});
+
+export const setStatus = (id, status, now) => ({
+  reads: [],
+  apply: get => ({
+    events: updateById(get('events'), id, {status, updatedAt: now}),
+  }),
+});
+
+/** The slices that hold what belongs to an event. */
+export const slicesOfEvent = id => [
+  segmentsOf(id),
+  tasksOf(id),
+  'transactions',
+];
+
+export const deleteEvent = id => ({
+  reads: slicesOfEvent(id),
+  apply: get => ({
+    events: withoutId(get('events'), id),
+    [segmentsOf(id)]: [],
+    [tasksOf(id)]: [],
+    transactions: get('transactions').filter(entry => entry.eventId !== id),
+  }),
+});

@@ -1,0 +1,4 @@
+export const changeSettings = fields => ({
+  reads: [],
+  apply: get => ({settings: {...get('settings'), ...fields}}),
+});

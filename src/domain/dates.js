@@ -1,0 +1,59 @@
+// A day is "YYYY-MM-DD" and a time is "HH:mm", both local and without a zone.
+// An instant is milliseconds since the epoch.
+import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {isExists} from 'date-fns/isExists';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const engineOffset = instant => -new Date(instant).getTimezoneOffset() * MINUTE;
+let offsetAt = engineOffset;
+
+/** Replaces the engine's idea of the local zone; see services/device/timeZone. */
+export function setZoneOffsets(offsets = engineOffset) {
+  offsetAt = offsets;
+}
+
+/** The date whose UTC fields read as the local clock does at an instant. */
+export const wallClock = instant => new Date(instant + offsetAt(instant));
+
+export const dayOf = instant => wallClock(instant).toISOString().slice(0, 10);
+export const timeOf = instant => wallClock(instant).toISOString().slice(11, 16);
+
+/** A time that the clocks repeat is its first occurrence; one they skip moves on. */
+export function instantAt(day, time) {
+  const wall = Date.parse(`${day}T${time}Z`);
+  const candidates = [wall - DAY, wall + DAY].map(
+    near => wall - offsetAt(near),
+  );
+  return candidates.find(at => at + offsetAt(at) === wall) ?? candidates[0];
+}
+
+/** A value that changes when the device moves to a zone with other times. */
+export const zoneMark = now => `${offsetAt(now)} ${offsetAt(now + 182 * DAY)}`;
+
+export const shiftDay = (day, days) =>
+  lightFormat(addDays(parseISO(day), days), 'yyyy-MM-dd');
+export const daysBetween = (from, to) =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
+export const wholeSecond = instant => Math.floor(instant / SECOND) * SECOND;
+
+// Adding zero turns -0 into 0.
+export const toMinutes = milliseconds => Math.round(milliseconds / MINUTE) + 0;
+
+export function isDay(value) {
+  const parts =
+    typeof value === 'string' && /^(19\d\d|2\d{3})-(\d\d)-(\d\d)$/.exec(value);
+  return Boolean(parts) && isExists(+parts[1], parts[2] - 1, +parts[3]);
+}
+
+export const isTime = value =>
+  typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
+
+/** Days, times and "dayTtime" strings sort as plain text. */
+export const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);

@@ -1,0 +1,47 @@
+import {useContext, useEffect, useMemo, useSyncExternalStore} from 'react';
+import {useSyncExternalStoreWithSelector} from 'use-sync-external-store/with-selector';
+import {StoreContext} from '../context/StoreContext';
+import {findById, sameItems} from '../domain/lists';
+
+const NONE = [];
+
+export const useStore = () => useContext(StoreContext);
+
+/** Re-renders only when what `pick` takes from the store's slices changes. */
+export function usePicked(pick) {
+  const store = useStore();
+  return useSyncExternalStore(store.subscribe, () => pick(store.get));
+}
+
+export const useEvents = () => usePicked(get => get('events'));
+export const useClients = () => usePicked(get => get('clients'));
+export const useSetting = name => usePicked(get => get('settings')[name]);
+export const useRecord = (key, id) =>
+  usePicked(get => findById(get(key) ?? NONE, id));
+
+/** As usePicked, for a list that is built anew but seldom differs. */
+export function usePickedList(pick) {
+  const store = useStore();
+  return useSyncExternalStoreWithSelector(
+    store.subscribe,
+    store.getRevision,
+    null,
+    () => pick(store.get),
+    sameItems,
+  );
+}
+
+/** Reads slices when first needed; says whether all are there. Memoise `keys`. */
+export function useLoaded(keys) {
+  const store = useStore();
+  useEffect(() => {
+    store.load(keys);
+  }, [store, keys]);
+  return usePicked(get => keys.every(get));
+}
+
+/** One such slice; undefined until it is read. */
+export function useSlice(key) {
+  useLoaded(useMemo(() => [key], [key]));
+  return usePicked(get => get(key));
+}

@@ -1,0 +1,5 @@
+import {useContext} from 'react';
+import {LookContext} from '../context/Preferences';
+
+export const useColors = () => useContext(LookContext).colors;
+export const useIsDark = () => useContext(LookContext).dark;

@@ -1,0 +1,34 @@
+import {createElement} from 'react';
+import {View} from 'react-native';
+import {Boundary} from '../components/Boundary';
+import {layout} from '../components/layout';
+import {useStore} from '../hooks/useData';
+import {useColors} from '../hooks/useLook';
+import {useOpenedStore} from '../hooks/useOpenedStore';
+import {Routes} from './Routes';
+import {recoveryScreen} from './screens';
+
+const Recovery = props => createElement(recoveryScreen(), props);
+const Crashed = ({retry}) => <Recovery trouble="crashed" retry={retry} />;
+
+/** The screens once the data is open, and otherwise the reason it is not. */
+export function Root() {
+  const store = useStore();
+  const {status, openings} = useOpenedStore();
+  const backgroundColor = useColors().header;
+  if (status === 'closed')
+    return <View style={[layout.fill, {backgroundColor}]} />;
+  if (status !== 'ready')
+    return (
+      <Recovery
+        trouble={status}
+        retry={status === 'unreadable' && store.open}
+      />
+    );
+  // After a restore, every screen starts afresh.
+  return (
+    <Boundary key={openings} Fallback={Crashed}>
+      <Routes />
+    </Boundary>
+  );
+}

@@ -1,0 +1,53 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {useColors, useIsDark} from '../hooks/useLook';
+import {PillTabBar} from './PillTabBar';
+import {STACK_SCREENS, TAB_SCREENS} from './screens';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const tabBar = props => <PillTabBar {...props} />;
+
+const Tabs = () => (
+  <Tab.Navigator tabBar={tabBar} screenOptions={{headerShown: false}}>
+    {Object.entries(TAB_SCREENS).map(([name, getComponent]) => (
+      <Tab.Screen key={name} name={name} getComponent={getComponent} />
+    ))}
+  </Tab.Navigator>
+);
+
+export function Routes() {
+  const background = useColors().page;
+  const dark = useIsDark();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {...DefaultTheme.colors, background},
+    }),
+    [background, dark],
+  );
+  // Run mode alone has no navy header, and no swipe that could leave it by accident.
+  const options = {
+    Run: {gestureEnabled: false, statusBarStyle: dark ? 'light' : 'dark'},
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false, statusBarStyle: 'light'}}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(STACK_SCREENS).map(([name, getComponent]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            options={options[name]}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

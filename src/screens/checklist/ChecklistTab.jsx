@@ -1,0 +1,123 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {BoundedList} from '../../components/BoundedList';
+import {Button} from '../../components/Buttons';
+import {CardRow} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {layout} from '../../components/layout';
+import {PriorityTag} from '../../components/Tag';
+import {TaskRow} from '../../components/TaskRow';
+import {Txt} from '../../components/Txt';
+import {groupTasks} from '../../domain/checklist';
+import {tasksOf} from '../../domain/slices';
+import {useToday} from '../../hooks/useClock';
+import {useLoaded, usePicked, useSetting} from '../../hooks/useData';
+import {useWords} from '../../hooks/useWords';
+import {SPACE} from '../../theme/metrics';
+import {ChecklistProgress} from './ChecklistProgress';
+import {QuickAdd} from './QuickAdd';
+import {useAddMany} from './useAddMany';
+import {useLingering} from './useLingering';
+import {useTaskOptions} from './useTaskOptions';
+
+const GROUP = 'group:';
+const TASK = 'task:';
+
+function GroupHeading({eventId, priority}) {
+  const count = usePicked(get => {
+    const tasks = get(tasksOf(eventId)).filter(
+      task => task.priority === priority,
+    );
+    return `${tasks.filter(task => task.done).length}/${tasks.length}`;
+  });
+  return (
+    <View
+      accessible
+      role="heading"
+      style={[layout.row, layout.spread, styles.heading]}>
+      <PriorityTag priority={priority} />
+      <Txt type="small" tone="muted">
+        {count}
+      </Txt>
+    </View>
+  );
+}
+
+const Row = ({item, event, ...task}) => (
+  <CardRow>
+    {item.startsWith(GROUP) ? (
+      <GroupHeading eventId={event.id} priority={item.slice(GROUP.length)} />
+    ) : (
+      <TaskRow event={event} id={item.slice(TASK.length)} {...task} />
+    )}
+  </CardRow>
+);
+
+export function ChecklistTab({event, header}) {
+  const {t} = useWords();
+  const key = tasksOf(event.id);
+  const loaded = useLoaded(useMemo(() => [key], [key]));
+  const today = useToday();
+  const hideDone = useSetting('hideDone');
+  const onOpen = useTaskOptions();
+  const addMany = useAddMany(event);
+  const [addedId, setAddedId] = useState(null);
+
+  // The list follows only which rows there are; each row follows its own task.
+  const items = useLingering(
+    (get, shown) =>
+      groupTasks(get(key) ?? []).flatMap(({priority, tasks}) => [
+        GROUP + priority,
+        ...tasks
+          .filter(task => !hideDone || !task.done || shown.has(TASK + task.id))
+          .map(task => TASK + task.id),
+      ]),
+    hideDone,
+  );
+  const filled = items.length > 0;
+
+  const empty = loaded && !addMany.choosing && (
+    <EmptyState
+      icon="clipboard-check-outline"
+      title={t('checklist.none')}
+      hint={t('checklist.noneHint')}>
+      <Button
+        label={addMany.starter.label}
+        testID={addMany.starter.testID}
+        onPress={addMany.openStarter}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <BoundedList
+        items={items}
+        Row={Row}
+        rowProps={{event, today, onOpen}}
+        revealed={TASK + addedId}
+        style={styles.list}
+        header={
+          <>
+            {header}
+            {loaded && <ChecklistProgress event={event} today={today} />}
+            {filled && <CardRow first style={styles.cap} />}
+          </>
+        }
+        footer={filled ? <CardRow last style={styles.cap} /> : empty}
+      />
+      <QuickAdd
+        event={event}
+        onAdded={setAddedId}
+        onAddMany={addMany.chooseSource}
+        onPasted={addMany.openPaste}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {paddingBottom: SPACE.gutter},
+  heading: {paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs},
+  cap: {height: SPACE.gutter},
+});

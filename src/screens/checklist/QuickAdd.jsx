@@ -1,0 +1,165 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {IconButton} from '../../components/Buttons';
+import {relativeText} from '../../components/dueText';
+import {Problem} from '../../components/form/FieldFrame';
+import {Input} from '../../components/form/Input';
+import {layout} from '../../components/layout';
+import {priorityOptions} from '../../components/options';
+import {FootBar} from '../../components/Page';
+import {Pills} from '../../components/Pills';
+import {Tag} from '../../components/Tag';
+import {LIMITS} from '../../data/limits';
+import {addTasks} from '../../domain/changes/tasks';
+import {titleRule} from '../../domain/fieldRules';
+import {tasksOf} from '../../domain/slices';
+import {draftOf} from '../../domain/taskDrafts';
+import {tidyLine} from '../../domain/text';
+import {useCommit} from '../../hooks/useCommit';
+import {useStore} from '../../hooks/useData';
+import {useWords} from '../../hooks/useWords';
+import {openDialog} from '../../services/dialogs';
+import {newId} from '../../services/ids';
+import {SPACE} from '../../theme/metrics';
+import {DueDialog} from './DueDialog';
+
+const NO_DUE = {daysBefore: null, dueDate: null};
+const SEVERAL_LINES = /[\n\r\u2028]/;
+
+export function QuickAdd({event, onAdded, onAddMany, onPasted}) {
+  const {t, format} = useWords();
+  const store = useStore();
+  const commit = useCommit();
+  const input = useRef(null);
+  const typed = useRef('');
+  const [priority, setPriority] = useState('medium');
+  const [due, setDue] = useState(NO_DUE);
+  const [problem, setProblem] = useState(null);
+  const [returned, setReturned] = useState({times: 0, text: ''});
+  const narrow = useWindowDimensions().width < 380;
+
+  function clear() {
+    typed.current = '';
+    input.current.clear();
+  }
+
+  function onChangeText(text) {
+    typed.current = text;
+    setProblem(null);
+    if (!SEVERAL_LINES.test(text.trim())) return;
+    clear();
+    input.current.blur();
+    onPasted(text);
+  }
+
+  async function add() {
+    const title = tidyLine(typed.current);
+    if (title === '') return input.current.focus();
+    const full = store.get(tasksOf(event.id))?.length >= LIMITS.perEvent;
+    const refusal =
+      titleRule(title) ??
+      (full ? {key: 'error.full.tasks', values: {max: LIMITS.perEvent}} : null);
+    if (refusal) return setProblem(refusal);
+
+    const id = newId();
+    clear();
+    input.current.focus();
+    setDue(NO_DUE);
+    onAdded(id);
+    if (
+      await commit(
+        addTasks(
+          event.id,
+          [draftOf({id, title, priority, ...due})],
+          Date.now(),
+        ),
+      )
+    )
+      return;
+    // The save failed, so the words go back into the field.
+    typed.current = tidyLine(`${title} ${typed.current}`);
+    setDue(due);
+    setReturned(({times}) => ({times: times + 1, text: typed.current}));
+  }
+
+  async function chooseDue() {
+    const picked = await openDialog(DueDialog, {
+      title: t('field.due'),
+      event,
+      due,
+    });
+    if (picked) setDue(picked);
+  }
+  const dueLabel =
+    relativeText(t, due.daysBefore) ?? (due.dueDate && format.day(due.dueDate));
+
+  return (
+    <FootBar style={styles.bar}>
+      <View style={[layout.row, styles.controls]}>
+        <Pills
+          label={t('field.priority')}
+          options={priorityOptions(t).map(option =>
+            narrow && option.value !== priority
+              ? {...option, icon: null}
+              : option,
+          )}
+          value={priority}
+          onChange={setPriority}
+          ground="neutralGround"
+          maxScale={1.15}
+          style={styles.priorities}
+          pillStyle={styles.priority}
+        />
+        <IconButton
+          icon="playlist-plus"
+          label={t('addMany.title')}
+          testID="add-many"
+          onPress={onAddMany}
+        />
+      </View>
+      {dueLabel && (
+        <View style={layout.row}>
+          <Tag tone="low" icon="calendar-clock" label={dueLabel} />
+        </View>
+      )}
+      <View style={[layout.row, styles.controls]}>
+        {/* Multiline only so that a pasted list keeps its line breaks; Enter still adds. */}
+        <Input
+          key={returned.times}
+          ref={input}
+          testID="quick-add-input"
+          label={t('task.add')}
+          placeholder={t('task.add')}
+          initial={returned.text}
+          invalid={problem !== null}
+          multiline
+          submitBehavior="submit"
+          enterKeyHint="done"
+          onChangeText={onChangeText}
+          onSubmitEditing={add}
+          style={styles.input}
+        />
+        <IconButton
+          icon="calendar-clock"
+          label={t('field.due')}
+          onPress={chooseDue}
+        />
+        <IconButton
+          kind="primary"
+          icon="arrow-up"
+          label={t('common.add')}
+          onPress={add}
+        />
+      </View>
+      {problem && <Problem problem={problem} />}
+    </FootBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'column', gap: 6, paddingTop: SPACE.sm},
+  controls: {gap: SPACE.xs},
+  priorities: {flex: 1, gap: SPACE.xs},
+  priority: {flexGrow: 1, paddingHorizontal: SPACE.xs, gap: 2},
+  input: {flex: 1, maxHeight: 96},
+});

@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {PillsField, TextField} from '../../components/form/fields';
+import {FormPage} from '../../components/form/FormPage';
+import {priorityOptions} from '../../components/options';
+import {editTask} from '../../domain/changes/tasks';
+import {dayOf} from '../../domain/dates';
+import {dueValues, taskForm} from '../../domain/forms';
+import {tasksOf} from '../../domain/slices';
+import {useCommit} from '../../hooks/useCommit';
+import {useRecord} from '../../hooks/useData';
+import {useWords} from '../../hooks/useWords';
+import {DueFields} from './DueFields';
+import {useDeleteTask} from './useTaskOptions';
+
+export function TaskFormScreen({route: {params}}) {
+  const {t} = useWords();
+  const commit = useCommit();
+  const remove = useDeleteTask();
+  const event = useRecord('events', params.eventId);
+  const [task] = useState(useRecord(tasksOf(params.eventId), params.taskId));
+  const [initialValues] = useState({
+    title: task.title,
+    priority: task.priority,
+    ...dueValues(task),
+  });
+  return (
+    <FormPage
+      title={t('task.edit')}
+      form={taskForm}
+      initialValues={initialValues}
+      save={fields => commit(editTask(task, fields))}
+      remove={() => remove(task)}>
+      <TextField name="title" label={t('field.title')} />
+      <PillsField
+        name="priority"
+        label={t('field.priority')}
+        options={priorityOptions(t)}
+      />
+      <DueFields event={event} addedDay={dayOf(task.createdAt)} />
+    </FormPage>
+  );
+}

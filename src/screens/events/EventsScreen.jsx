@@ -1,0 +1,93 @@
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {FlatList, ScrollView, StyleSheet} from 'react-native';
+import {BookingCard} from '../../components/BookingCard';
+import {Button} from '../../components/Buttons';
+import {EmptyState} from '../../components/EmptyState';
+import {labelled} from '../../components/options';
+import {Pills} from '../../components/Pills';
+import {SearchField} from '../../components/SearchField';
+import {TabPage, useTabListEnd} from '../../components/TabPage';
+import {STATUSES} from '../../data/options';
+import {listEvents} from '../../domain/events';
+import {useToday} from '../../hooks/useClock';
+import {useEvents} from '../../hooks/useData';
+import {useWords} from '../../hooks/useWords';
+import {SPACE} from '../../theme/metrics';
+import {DueBanner, ResumeBanner} from './Banners';
+
+const FILTERS = ['all', ...STATUSES];
+
+export function EventsScreen({navigation}) {
+  const {t} = useWords();
+  const events = useEvents();
+  const today = useToday();
+  const [status, setStatus] = useState('all');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const shown = useMemo(
+    () => listEvents(events, status, query),
+    [events, status, query],
+  );
+  const renderItem = useCallback(
+    ({item}) => <BookingCard event={item} today={today} />,
+    [today],
+  );
+  const create = () => navigation.navigate('EventForm', {});
+
+  const empty =
+    events.length === 0 ? (
+      <EmptyState
+        icon="microphone-outline"
+        title={t('events.none')}
+        hint={t('events.noneHint')}>
+        <Button icon="plus" label={t('events.create')} onPress={create} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="magnify"
+        title={t(query.trim() ? 'common.noMatches' : 'events.noneWithStatus')}
+      />
+    );
+
+  return (
+    <TabPage
+      title={t('tab.events')}
+      inHeader={
+        <SearchField inHeader label={t('events.search')} onChange={setTyped} />
+      }
+      add={{label: t('events.new'), onPress: create}}>
+      <FlatList
+        data={shown}
+        renderItem={renderItem}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useTabListEnd()}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={
+          <>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled">
+              <Pills
+                label={t('field.status')}
+                options={labelled(t, 'status', FILTERS)}
+                value={status}
+                onChange={setStatus}
+                style={styles.filters}
+              />
+            </ScrollView>
+            <ResumeBanner />
+            <DueBanner />
+          </>
+        }
+      />
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {flexWrap: 'nowrap', padding: SPACE.gutter},
+});

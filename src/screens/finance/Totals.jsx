@@ -1,0 +1,29 @@
+import {Card} from '../../components/Card';
+import {Figure} from '../../components/Figure';
+import {Txt} from '../../components/Txt';
+import {totalsByCurrency} from '../../domain/money';
+import {useSetting} from '../../hooks/useData';
+import {useWords} from '../../hooks/useWords';
+
+/** Income, expenses and net: a card for each currency, the setting's first. */
+export function Totals({transactions, netLabel}) {
+  const {t, format} = useWords();
+  const totals = totalsByCurrency(transactions, useSetting('currency'));
+  return totals.map(({currency, income, expense, net}) => (
+    <Card key={currency} testID={`totals-${currency}`}>
+      {totals.length > 1 && <Txt type="label">{currency}</Txt>}
+      <Figure label={t('kind.income')} value={format.money(income, currency)} />
+      <Figure
+        label={t('money.expenses')}
+        value={format.money(expense, currency)}
+      />
+      <Figure
+        strong
+        label={netLabel}
+        value={format.money(net, currency)}
+        tone={net < 0 ? 'high' : 'text'}
+        testID="net"
+      />
+    </Card>
+  ));
+}

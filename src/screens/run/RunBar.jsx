@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../components/Buttons';
+import {layout} from '../../components/layout';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Txt} from '../../components/Txt';
+import {SCRIPT_SIZES} from '../../data/options';
+import {changeSettings} from '../../domain/changes/settings';
+import {percentDone} from '../../domain/checklist';
+import {useSecond} from '../../hooks/useClock';
+import {useCommit} from '../../hooks/useCommit';
+import {useSetting} from '../../hooks/useData';
+import {useWords} from '../../hooks/useWords';
+import {STAGE_SCALE} from './stage';
+
+function LiveClock() {
+  const {format, language} = useWords();
+  return (
+    <Txt
+      type="title"
+      size={language.twelveHour ? 16 : 20}
+      testID="run-clock"
+      maxScale={1}
+      numberOfLines={1}
+      style={[layout.fill, layout.centred, layout.figures]}>
+      {format.clock(useSecond())}
+    </Txt>
+  );
+}
+
+const Tools = memo(function Tools({eventId}) {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  const commit = useCommit();
+  const size = useSetting('scriptSize');
+  const scriptSize = SCRIPT_SIZES.find(step => step > size) ?? SCRIPT_SIZES[0];
+  return (
+    <View style={[layout.row, styles.tools]}>
+      <IconButton
+        kind="soft"
+        icon="close"
+        label={t('run.leaveMode')}
+        onPress={() => navigation.goBack()}
+      />
+      <LiveClock />
+      <IconButton
+        kind="soft"
+        icon="format-size"
+        label={t('run.textSize')}
+        onPress={() => commit(changeSettings({scriptSize}))}
+      />
+      <IconButton
+        kind="soft"
+        icon="format-list-checks"
+        label={t('run.order')}
+        onPress={() => navigation.navigate('RunOrder', {eventId})}
+      />
+    </View>
+  );
+});
+
+export function RunBar({event, plan: {rows}}) {
+  const {t} = useWords();
+  const done = rows.filter(row => row.segment.done).length;
+  return (
+    <View>
+      <Tools eventId={event.id} />
+      <View style={layout.row}>
+        <ProgressBar
+          label={t('run.progress')}
+          percent={percentDone(done, rows.length) ?? 0}
+          style={layout.fill}
+        />
+        <Txt
+          type="small"
+          tone="muted"
+          testID="run-progress"
+          maxScale={STAGE_SCALE}>{`${done}/${rows.length}`}</Txt>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({tools: {gap: 6, marginBottom: 6}});

@@ -1,0 +1,147 @@
+import {createContext, memo, useContext, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {BoundedList} from '../../components/BoundedList';
+import {Button} from '../../components/Buttons';
+import {CardRow} from '../../components/Card';
+import {CheckBox} from '../../components/CheckBox';
+import {Header} from '../../components/Header';
+import {layout} from '../../components/layout';
+import {FootBar, Page} from '../../components/Page';
+import {Tag} from '../../components/Tag';
+import {Txt} from '../../components/Txt';
+import {tickSegment, untickSegment} from '../../domain/changes/segments';
+import {timeOf} from '../../domain/dates';
+import {actualStart, currentIndex} from '../../domain/liveShow';
+import {useCommit} from '../../hooks/useCommit';
+import {usePlan} from '../../hooks/usePlan';
+import {joinFacts, useWords} from '../../hooks/useWords';
+import {SPACE} from '../../theme/metrics';
+import {useClearTicks} from './useClearTicks';
+import {useStayAwake} from './useStayAwake';
+
+const LinesContext = createContext(null);
+
+const Line = memo(function Line({segment, planned, actual, current}) {
+  const {t} = useWords();
+  const commit = useCommit();
+  const setDone = done =>
+    commit(done ? tickSegment(segment, Date.now()) : untickSegment(segment));
+  return (
+    <CardRow testID="order-row" style={styles.row}>
+      <CheckBox
+        label={segment.title}
+        checked={segment.done}
+        onChange={setDone}
+      />
+      <View style={styles.text}>
+        <Txt type="strong" tone={segment.done ? 'muted' : 'text'}>
+          {segment.title}
+        </Txt>
+        <Txt type="small" tone="muted">
+          {joinFacts([t('run.planned', {time: planned}), segment.person])}
+        </Txt>
+        <View style={[layout.row, styles.actual]}>
+          {current && <Tag tone="medium" label={t('run.now')} maxScale={1} />}
+          <Txt
+            type="small"
+            tone="done"
+            numberOfLines={1}
+            maxScale={1.3}
+            style={layout.shrink}>
+            {actual}
+          </Txt>
+        </View>
+      </View>
+    </CardRow>
+  );
+});
+
+const Row = ({item}) => <Line {...useContext(LinesContext).get(item)} />;
+
+function linesOf({t, format}, event, plan, now) {
+  const current = currentIndex(plan);
+  const clock = instant =>
+    instant === null ? '' : format.time(timeOf(instant));
+  return new Map(
+    plan.rows.map(({segment, start, end}, index) => {
+      const [began, ended] = [
+        actualStart(plan, index, now),
+        segment.done ? segment.doneAt : null,
+      ].map(clock);
+      const planned = [start, end]
+        .map(at => format.showTime(at, event.date))
+        .join('–');
+      const actual = began
+        ? t('run.actual', {time: `${began}–${ended}`})
+        : ended && t('run.tickedAt', {time: ended});
+      return [
+        segment.id,
+        {segment, planned, actual, current: index === current},
+      ];
+    }),
+  );
+}
+
+/** The whole running order, where any segment can be ticked or unticked. */
+export function RunOrderScreen({navigation, route: {params}}) {
+  const words = useWords();
+  const {t} = words;
+  const {event, plan} = usePlan(params.eventId);
+  const askToClear = useClearTicks(event.id);
+  const [revealed] = useState(
+    plan.rows[Math.min(currentIndex(plan) + 2, plan.rows.length - 1)]?.segment
+      .id,
+  );
+  const lines = useMemo(
+    () => linesOf(words, event, plan, Date.now()),
+    [words, event, plan],
+  );
+  useStayAwake();
+
+  async function clear() {
+    if (await askToClear())
+      navigation.popTo('Run', {clearedAt: Date.now()}, {merge: true});
+  }
+
+  return (
+    <Page>
+      <Header title={t('run.order')} />
+      <LinesContext.Provider value={lines}>
+        <BoundedList
+          items={[...lines.keys()]}
+          Row={Row}
+          revealed={revealed}
+          style={styles.list}
+          header={<CardRow first style={styles.cap} />}
+          footer={<CardRow last style={styles.cap} />}
+        />
+      </LinesContext.Provider>
+      <FootBar>
+        <Button
+          kind="soft"
+          label={t('run.clear')}
+          maxScale={1.3}
+          onPress={clear}
+          style={layout.fill}
+        />
+        <Button
+          label={t('run.editRundown')}
+          maxScale={1.3}
+          onPress={() =>
+            navigation.navigate('EditRundown', {eventId: event.id})
+          }
+          style={layout.fill}
+        />
+      </FootBar>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {paddingVertical: SPACE.gutter},
+  cap: {height: SPACE.gutter},
+  row: {flexDirection: 'row', paddingRight: SPACE.gutter},
+  text: {flex: 1, paddingTop: SPACE.sm},
+  // Its height is kept when empty, so that a tick moves no row.
+  actual: {height: 26},
+});

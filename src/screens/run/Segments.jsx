@@ -1,0 +1,64 @@
+import {View} from 'react-native';
+import {Txt} from '../../components/Txt';
+import {nextRow} from '../../domain/liveShow';
+import {joinFacts, useWords} from '../../hooks/useWords';
+import {STAGE_SCALE} from './stage';
+
+function Cue({lead, event, row: {segment, start}}) {
+  const {t, format} = useWords();
+  const time = format.showTime(start, event.date);
+  return (
+    <Txt type="small" tone="muted" numberOfLines={1} maxScale={STAGE_SCALE}>
+      {joinFacts([
+        lead,
+        segment.startMode === 'fixed' ? t('run.fixedAt', {time}) : time,
+        segment.person,
+      ])}
+    </Txt>
+  );
+}
+
+// A long title gets smaller type, so that it leaves room for the timer.
+function titleSize({length}, compact) {
+  if (length <= 16) return compact ? 28 : 34;
+  if (length <= 44) return compact ? 20 : 26;
+  return compact ? 15 : 20;
+}
+
+export function CurrentSegment({event, row, compact}) {
+  const {t} = useWords();
+  const {title} = row.segment;
+  return (
+    <View>
+      <Cue lead={t('run.now')} event={event} row={row} />
+      <Txt
+        type="title"
+        role="heading"
+        aria-live="polite"
+        testID="run-current"
+        size={titleSize(title, compact)}
+        maxScale={1}
+        numberOfLines={4}>
+        {title}
+      </Txt>
+    </View>
+  );
+}
+
+export function NextSegment({event, plan}) {
+  const {t} = useWords();
+  const row = nextRow(plan);
+  return (
+    <View accessible testID="run-next">
+      {row && <Cue lead={t('run.next')} event={event} row={row} />}
+      <Txt
+        type="heading"
+        size={19}
+        tone={row ? 'text' : 'muted'}
+        numberOfLines={1}
+        maxScale={STAGE_SCALE}>
+        {row ? row.segment.title : t('run.last')}
+      </Txt>
+    </View>
+  );
+}

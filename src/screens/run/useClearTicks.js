@@ -1,0 +1,18 @@
+import {confirm} from '../../components/dialogs/confirm';
+import {clearTicks} from '../../domain/changes/segments';
+import {useCommit} from '../../hooks/useCommit';
+import {useWords} from '../../hooks/useWords';
+
+/** Asks, clears every tick, and says whether it did. */
+export function useClearTicks(eventId) {
+  const {t} = useWords();
+  const commit = useCommit();
+  const question = {
+    icon: 'restore',
+    danger: true,
+    title: t('run.clearTitle'),
+    message: t('run.clearMessage'),
+    yes: t('run.clear'),
+  };
+  return async () => (await confirm(question)) && commit(clearTicks(eventId));
+}

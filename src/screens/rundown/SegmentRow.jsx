@@ -1,0 +1,148 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useReorderableDrag} from 'react-native-reorderable-list';
+import {CardRow} from '../../components/Card';
+import {choose} from '../../components/dialogs/choose';
+import {Glyph} from '../../components/Glyph';
+import {layout} from '../../components/layout';
+import {editOptions} from '../../components/options';
+import {Tag} from '../../components/Tag';
+import {Touch} from '../../components/Touch';
+import {Txt} from '../../components/Txt';
+import {moveSegment} from '../../domain/changes/segments';
+import {previewOf} from '../../domain/text';
+import {useCommit} from '../../hooks/useCommit';
+import {useColors} from '../../hooks/useLook';
+import {durationText, joinFacts, useWords} from '../../hooks/useWords';
+import {SPACE} from '../../theme/metrics';
+import {useDeleteSegment} from './useDeleteSegment';
+
+const STEPS = {up: -1, down: 1};
+
+export const SegmentRow = memo(function SegmentRow({
+  segment,
+  start,
+  overlapMin,
+  index,
+  last,
+}) {
+  const {t} = useWords();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const commit = useCommit();
+  const drag = useReorderableDrag();
+  const remove = useDeleteSegment();
+
+  const moves = [index > 0 && 'up', !last && 'down']
+    .filter(Boolean)
+    .map(name => ({name, label: t(`rundown.move.${name}`)}));
+  const move = name => commit(moveSegment(segment, index + STEPS[name]));
+  const edit = () =>
+    navigation.navigate('SegmentForm', {
+      eventId: segment.eventId,
+      segmentId: segment.id,
+    });
+
+  async function showOptions() {
+    const options = moves.map(({name, label}) => ({
+      value: name,
+      label,
+      icon: `arrow-${name}`,
+    }));
+    const picked = await choose({
+      title: segment.title,
+      options: [...options, ...editOptions(t)],
+    });
+    if (picked === 'edit') edit();
+    else if (picked === 'delete') remove(segment);
+    else if (picked) move(picked);
+  }
+
+  return (
+    <CardRow
+      testID="segment-row"
+      first={index === 0}
+      last={last}
+      style={styles.row}>
+      <Touch
+        onPress={edit}
+        onLongPress={drag}
+        accessibilityActions={moves}
+        onAccessibilityAction={({nativeEvent}) => move(nativeEvent.actionName)}
+        style={[
+          styles.main,
+          !last && styles.ruled,
+          {borderColor: colors.line},
+        ]}>
+        <View style={styles.when}>
+          <Txt
+            type="strong"
+            testID="segment-start"
+            maxScale={1.4}
+            style={layout.figures}>
+            {start}
+          </Txt>
+          {segment.startMode === 'fixed' && (
+            <View role="img" aria-label={t('startMode.fixed')}>
+              <Glyph name="pin" tone="muted" size={15} />
+            </View>
+          )}
+        </View>
+        <View style={styles.what}>
+          <View style={layout.wrap}>
+            <Txt type="strong" style={layout.shrink}>
+              {segment.title}
+            </Txt>
+            {segment.done && (
+              <Tag tone="done" icon="check" label={t('run.done')} />
+            )}
+            {overlapMin > 0 && (
+              <Tag
+                tone="medium"
+                icon="alert-outline"
+                testID="segment-overlap"
+                label={joinFacts([
+                  t('rundown.overlap'),
+                  durationText(t, overlapMin),
+                ])}
+              />
+            )}
+          </View>
+          <Txt type="small" tone="muted" numberOfLines={2}>
+            {joinFacts([
+              t('duration.minutes', {minutes: segment.durationMin}),
+              segment.person,
+            ])}
+          </Txt>
+          {segment.script !== '' && (
+            <Txt type="small" tone="muted" numberOfLines={1}>
+              {previewOf(segment.script)}
+            </Txt>
+          )}
+        </View>
+      </Touch>
+      <Touch
+        aria-label={t('common.optionsFor', {title: segment.title})}
+        onPressIn={drag}
+        onPress={showOptions}
+        style={styles.handle}>
+        <Glyph name="drag-horizontal-variant" tone="muted" size={24} />
+      </Touch>
+    </CardRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', paddingLeft: SPACE.md},
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.gutter,
+  },
+  ruled: {borderBottomWidth: 1},
+  when: {minWidth: 52, maxWidth: '40%', gap: 2},
+  what: {flex: 1, gap: 2},
+  handle: {width: 52, alignItems: 'center'},
+});

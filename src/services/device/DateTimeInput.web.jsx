@@ -1,0 +1,26 @@
+import {
+  StyleSheet,
+  unstable_createElement as createElement,
+} from 'react-native';
+
+export const DateTimeInput = ({
+  mode,
+  value,
+  label,
+  dark,
+  onChange,
+  style,
+  testID,
+}) =>
+  createElement('input', {
+    type: mode,
+    value,
+    testID,
+    'aria-label': label,
+    onChange: event => onChange(event.target.value),
+    style: [styles.input, style, {colorScheme: dark ? 'dark' : 'light'}],
+  });
+
+const styles = StyleSheet.create({
+  input: {boxSizing: 'border-box', width: '100%', borderStyle: 'solid'},
+});

@@ -1,0 +1,4 @@
+export {
+  activateKeepAwake as keepAwake,
+  deactivateKeepAwake as allowSleep,
+} from '@sayem314/react-native-keep-awake';

@@ -1,0 +1,8 @@
+// The browser's font size setting stands in for the phone's text size.
+const scale =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
+export const fontSize = (size, maxScale = Infinity) =>
+  size * Math.min(scale, maxScale);
+
+export const useTextScale = () => scale;

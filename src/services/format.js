@@ -1,0 +1,79 @@
+import {LANGUAGES} from '../data/languages';
+import {dayOf, timeOf, wallClock} from '../domain/dates';
+import {minorDigits} from '../domain/money';
+import {dayOffset} from '../domain/schedule';
+
+function cached(compute) {
+  const results = new Map();
+  return key => {
+    if (!results.has(key)) results.set(key, compute(key));
+    return results.get(key);
+  };
+}
+
+/**
+ * Dates, times and numbers in a language. Building a formatter is slow, so each
+ * is built once, when first needed.
+ */
+export function createFormat(language) {
+  const {dateLocale = language, twelveHour} = LANGUAGES[language];
+  const time = {hour: twelveHour ? 'numeric' : '2-digit', minute: '2-digit'};
+  const day = {weekday: 'short', day: 'numeric', month: 'short'};
+  const styles = {
+    time,
+    clock: {...time, second: '2-digit'},
+    day,
+    dayAndYear: {...day, year: 'numeric'},
+    month: {month: 'long'},
+    monthInitial: {month: 'narrow'},
+  };
+  // A formatter keeps the zone it was built in, so wall-clock values are given
+  // to it as UTC: 18:00 then stays 18:00 when the phone changes zone.
+  const dates = cached(
+    style =>
+      new Intl.DateTimeFormat(dateLocale, {...styles[style], timeZone: 'UTC'}),
+  );
+  const wall = (style, dayText, timeText = '00:00') =>
+    dates(style).format(new Date(`${dayText}T${timeText}Z`));
+
+  const numbers = cached(style => new Intl.NumberFormat(language, {style}));
+  const currencies = cached(currency => {
+    const digits = minorDigits(currency);
+    return new Intl.NumberFormat(language, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  });
+  const collator = cached(() => new Intl.Collator(language));
+  const major = (minor, currency) => minor / 10 ** minorDigits(currency);
+  const formatTime = cached(text => wall('time', '2000-01-01', text));
+  const firstOf = month => `2000-${String(month + 1).padStart(2, '0')}-01`;
+
+  return {
+    dateLocale,
+    time: formatTime,
+    /** With the year, unless `today` is given and in the same one. */
+    day: (text, today) =>
+      wall(
+        today?.slice(0, 4) === text.slice(0, 4) ? 'day' : 'dayAndYear',
+        text,
+      ),
+    /** An instant's time, with "+1" when it is on a later day than the event. */
+    showTime(instant, eventDate) {
+      const days =
+        dayOf(instant) > eventDate ? dayOffset(eventDate, instant) : 0;
+      return formatTime(timeOf(instant)) + (days > 0 ? ` +${days}` : '');
+    },
+    clock: instant => dates('clock').format(wallClock(instant)),
+    month: month => wall('month', firstOf(month)),
+    monthInitial: month => wall('monthInitial', firstOf(month)),
+    percent: whole => numbers('percent').format(whole / 100),
+    money: (minor, currency) =>
+      currencies(currency).format(major(minor, currency)),
+    bareAmount: (minor, currency) =>
+      numbers('decimal').format(major(minor, currency)),
+    compareNames: (a, b) => collator().compare(a, b),
+  };
+}

@@ -1,0 +1,165 @@
+// A table's own key holds its JSON array while that fits one page. After that
+// it holds the list of live pages, each stored under "table/number".
+import {EVENT_TABLES} from '../../data/tables';
+import {groupBy, sameItems} from '../../domain/lists';
+import {checkPage, packPages} from './pages';
+
+export function createPagedTable(storage, table) {
+  const byEvent = EVENT_TABLES.includes(table);
+  const groupOf = record => (byEvent ? record.eventId : record.id);
+  const prefix = `${table}/`;
+  // Each page is {key, events, records}; `records` is there once it is read.
+  let livePages = null;
+
+  const pageOf = (key, records) => ({
+    key,
+    records,
+    events: byEvent ? [...new Set(records.map(groupOf))] : [],
+  });
+  const listText = pages =>
+    JSON.stringify({pages: pages.map(({key, events}) => ({key, events}))});
+
+  async function readList() {
+    const root = JSON.parse((await storage.getItem(table)) ?? '[]');
+    if (Array.isArray(root)) return [pageOf(table, checkPage(root))];
+    const sound = page =>
+      page.key.startsWith(prefix) && Array.isArray(page.events);
+    if (root.pages.length === 0 || !root.pages.every(sound)) {
+      throw new Error(`The page list of ${table} is broken`);
+    }
+    return root.pages;
+  }
+
+  async function fill(pages) {
+    const unread = pages.filter(page => !page.records);
+    if (unread.length > 0) {
+      const texts = await storage.getMany(unread.map(page => page.key));
+      for (const page of unread)
+        page.records = checkPage(JSON.parse(texts[page.key]));
+    }
+    return pages;
+  }
+
+  /** The pages that hold the given events, or all of them, read. */
+  async function pagesOf(eventIds) {
+    livePages ??= await readList();
+    return fill(
+      livePages.filter(
+        page => !eventIds || page.events.some(id => eventIds.has(id)),
+      ),
+    );
+  }
+
+  async function read(eventIds) {
+    const records = (await pagesOf(eventIds)).flatMap(page => page.records);
+    return eventIds
+      ? records.filter(record => eventIds.has(record.eventId))
+      : records;
+  }
+
+  // A record stays in its page. A new one joins its event, or else the last page.
+  async function editPages(records, eventIds) {
+    const incoming = new Map(records.map(record => [record.id, record]));
+    const edited = new Map();
+    for (const page of await pagesOf(eventIds)) {
+      const kept = [];
+      for (const old of page.records) {
+        const untouched = eventIds && !eventIds.has(old.eventId);
+        const record = untouched ? old : incoming.get(old.id);
+        if (record) kept.push(record);
+        if (!untouched) incoming.delete(old.id);
+      }
+      if (!sameItems(kept, page.records)) edited.set(page, kept);
+    }
+    const lastFirst = [...livePages].reverse();
+    for (const [group, added] of groupBy(incoming.values(), groupOf)) {
+      const home =
+        lastFirst.find(page => page.events.includes(group)) ?? lastFirst[0];
+      await fill([home]);
+      edited.set(home, [...(edited.get(home) ?? home.records), ...added]);
+    }
+    return edited;
+  }
+
+  function layOut(before, edited) {
+    const entries = {};
+    let lastNumber = Math.max(
+      0,
+      ...before.map(page => Number(page.key.slice(prefix.length))),
+    );
+    const pages = before.flatMap(page => {
+      const records = edited.get(page);
+      if (!records) return [page];
+      if (records.length === 0) return [];
+      const packed = packPages(records, groupOf);
+      const keepsKey = page.key !== table || packed.length === 1;
+      return packed.map((piece, index) => {
+        const key =
+          index === 0 && keepsKey ? page.key : `${prefix}${++lastNumber}`;
+        entries[key] = piece.json;
+        return pageOf(key, piece.records);
+      });
+    });
+    if (pages.length === 0)
+      return {entries: {[table]: '[]'}, pages: [pageOf(table, [])]};
+    if (pages[0].key !== table && listText(pages) !== listText(before)) {
+      entries[table] = listText(pages);
+    }
+    return {entries, pages};
+  }
+
+  /**
+   * What to store so that the table, or the given events' part of it, becomes
+   * `records`. Nothing changes here until `adopt` is called.
+   */
+  async function planWrite(records, eventIds) {
+    const edited = await editPages(records, eventIds);
+    const {entries, pages} = layOut(livePages, edited);
+    const keys = pages.map(page => page.key);
+    const leavesPages = livePages.some(
+      ({key}) => key !== table && !keys.includes(key),
+    );
+    return {entries, keys, leavesPages, adopt: () => (livePages = pages)};
+  }
+
+  /** As planWrite, without reading what is there, which may be broken. */
+  function planReplacement(records) {
+    const blank = pageOf(table, []);
+    const {entries, pages} = layOut([blank], new Map([[blank, records]]));
+    return {
+      entries,
+      keys: pages.map(page => page.key),
+      leavesPages: true,
+      adopt: forget,
+    };
+  }
+
+  function forget() {
+    livePages = null;
+  }
+
+  const storedPageKeys = async () =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+
+  /** Every record that can be read, straight from storage. */
+  async function salvage() {
+    let damaged = false;
+    const orElse = fallback => () => {
+      damaged = true;
+      return fallback();
+    };
+    const unlisted = async () => (await storedPageKeys()).map(key => ({key}));
+    const parts = [];
+    for (const page of await readList().catch(orElse(unlisted))) {
+      parts.push(
+        await fill([page]).then(
+          () => page.records,
+          orElse(() => []),
+        ),
+      );
+    }
+    return {records: parts.flat(), damaged};
+  }
+
+  return {read, planWrite, planReplacement, storedPageKeys, salvage, forget};
+}

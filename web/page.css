@@ -1,0 +1,30 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../src/assets/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  background: #2c3d5b;
+}
+#root {
+  display: flex;
+}
