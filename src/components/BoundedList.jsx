@@ -6,7 +6,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {SPACE} from '../theme/metrics';
+import {CardRow} from './Card';
 import {useRevealScroll} from './useRevealScroll';
 
 const FIRST_ROWS = 14;
@@ -24,7 +26,7 @@ const Slot = memo(({Row, slots, item, ...shared}) => (
 ));
 
 /**
- * A list of at most a few hundred rows of any height, each given by its key. It
+ * A card of at most a few hundred rows of any height, each given by its key. It
  * draws a screenful and then the rest in the background, so that, unlike a
  * virtual list, it can bring any row (`revealed`) into view at once.
  */
@@ -34,7 +36,7 @@ export function BoundedList({
   rowProps,
   revealed,
   header,
-  footer,
+  empty,
   style,
 }) {
   const {reveal, scrollProps} = useRevealScroll();
@@ -58,10 +60,23 @@ export function BoundedList({
   return (
     <ScrollView {...scrollProps} contentContainerStyle={style}>
       {header}
-      {items.slice(0, count).map(item => (
-        <Slot key={item} Row={Row} slots={slots} item={item} {...rowProps} />
-      ))}
-      {footer}
+      {items.length === 0 ? (
+        empty
+      ) : (
+        <CardRow first last style={styles.card}>
+          {items.slice(0, count).map(item => (
+            <Slot
+              key={item}
+              Row={Row}
+              slots={slots}
+              item={item}
+              {...rowProps}
+            />
+          ))}
+        </CardRow>
+      )}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({card: {paddingVertical: SPACE.sm}});

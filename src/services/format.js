@@ -36,7 +36,12 @@ export function createFormat(language) {
   const wall = (style, dayText, timeText = '00:00') =>
     dates(style).format(new Date(`${dayText}T${timeText}Z`));
 
-  const numbers = cached(style => new Intl.NumberFormat(language, {style}));
+  const percents = cached(
+    () => new Intl.NumberFormat(language, {style: 'percent'}),
+  );
+  const decimals = cached(
+    digits => new Intl.NumberFormat(language, {minimumFractionDigits: digits}),
+  );
   const currencies = cached(currency => {
     const digits = minorDigits(currency);
     return new Intl.NumberFormat(language, {
@@ -69,11 +74,13 @@ export function createFormat(language) {
     clock: instant => dates('clock').format(wallClock(instant)),
     month: month => wall('month', firstOf(month)),
     monthInitial: month => wall('monthInitial', firstOf(month)),
-    percent: whole => numbers('percent').format(whole / 100),
+    percent: whole => percents().format(whole / 100),
     money: (minor, currency) =>
       currencies(currency).format(major(minor, currency)),
     bareAmount: (minor, currency) =>
-      numbers('decimal').format(major(minor, currency)),
+      decimals(
+        Number.isInteger(major(minor, currency)) ? 0 : minorDigits(currency),
+      ).format(major(minor, currency)),
     compareNames: (a, b) => collator().compare(a, b),
   };
 }

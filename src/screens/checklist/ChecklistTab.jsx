@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BoundedList} from '../../components/BoundedList';
 import {Button} from '../../components/Buttons';
-import {CardRow} from '../../components/Card';
+
 import {EmptyState} from '../../components/EmptyState';
 import {layout} from '../../components/layout';
 import {PriorityTag} from '../../components/Tag';
@@ -43,15 +43,12 @@ function GroupHeading({eventId, priority}) {
   );
 }
 
-const Row = ({item, event, ...task}) => (
-  <CardRow>
-    {item.startsWith(GROUP) ? (
-      <GroupHeading eventId={event.id} priority={item.slice(GROUP.length)} />
-    ) : (
-      <TaskRow event={event} id={item.slice(TASK.length)} {...task} />
-    )}
-  </CardRow>
-);
+const Row = ({item, event, ...task}) =>
+  item.startsWith(GROUP) ? (
+    <GroupHeading eventId={event.id} priority={item.slice(GROUP.length)} />
+  ) : (
+    <TaskRow event={event} id={item.slice(TASK.length)} {...task} />
+  );
 
 export function ChecklistTab({event, header}) {
   const {t} = useWords();
@@ -74,7 +71,6 @@ export function ChecklistTab({event, header}) {
       ]),
     hideDone,
   );
-  const filled = items.length > 0;
 
   const empty = loaded && !addMany.choosing && (
     <EmptyState
@@ -101,10 +97,9 @@ export function ChecklistTab({event, header}) {
           <>
             {header}
             {loaded && <ChecklistProgress event={event} today={today} />}
-            {filled && <CardRow first style={styles.cap} />}
           </>
         }
-        footer={filled ? <CardRow last style={styles.cap} /> : empty}
+        empty={empty}
       />
       <QuickAdd
         event={event}
@@ -119,5 +114,4 @@ export function ChecklistTab({event, header}) {
 const styles = StyleSheet.create({
   list: {paddingBottom: SPACE.gutter},
   heading: {paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs},
-  cap: {height: SPACE.gutter},
 });

@@ -109,6 +109,7 @@ export function MonthChart({months, currency, selected, onSelect}) {
             onPress={() => onSelect(month === selected ? null : month)}
             style={({pressed}) => [
               styles.month,
+              month % 2 === 0 && {backgroundColor: colors.page},
               (pressed || month === selected) && {backgroundColor: colors.soft},
             ]}
           />

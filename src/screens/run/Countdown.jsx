@@ -17,7 +17,7 @@ import {timingFacts} from './timingFacts';
 
 const START_WIDTH = 76;
 // How wide a bold figure is, as a share of its size.
-const FIGURE_WIDTH = 0.6;
+const FIGURE_WIDTH = 0.62;
 
 const Fact = memo(({tone, ...fact}) => (
   <Tag

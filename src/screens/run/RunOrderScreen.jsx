@@ -2,7 +2,7 @@ import {createContext, memo, useContext, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BoundedList} from '../../components/BoundedList';
 import {Button} from '../../components/Buttons';
-import {CardRow} from '../../components/Card';
+
 import {CheckBox} from '../../components/CheckBox';
 import {Header} from '../../components/Header';
 import {layout} from '../../components/layout';
@@ -18,7 +18,6 @@ import {joinFacts, useWords} from '../../hooks/useWords';
 import {SPACE} from '../../theme/metrics';
 import {useClearTicks} from './useClearTicks';
 import {useStayAwake} from './useStayAwake';
-
 const LinesContext = createContext(null);
 
 const Line = memo(function Line({segment, planned, actual, current}) {
@@ -27,7 +26,7 @@ const Line = memo(function Line({segment, planned, actual, current}) {
   const setDone = done =>
     commit(done ? tickSegment(segment, Date.now()) : untickSegment(segment));
   return (
-    <CardRow testID="order-row" style={styles.row}>
+    <View testID="order-row" style={styles.row}>
       <CheckBox
         label={segment.title}
         checked={segment.done}
@@ -52,7 +51,7 @@ const Line = memo(function Line({segment, planned, actual, current}) {
           </Txt>
         </View>
       </View>
-    </CardRow>
+    </View>
   );
 });
 
@@ -112,8 +111,6 @@ export function RunOrderScreen({navigation, route: {params}}) {
           Row={Row}
           revealed={revealed}
           style={styles.list}
-          header={<CardRow first style={styles.cap} />}
-          footer={<CardRow last style={styles.cap} />}
         />
       </LinesContext.Provider>
       <FootBar>
@@ -139,7 +136,7 @@ export function RunOrderScreen({navigation, route: {params}}) {
 
 const styles = StyleSheet.create({
   list: {paddingVertical: SPACE.gutter},
-  cap: {height: SPACE.gutter},
+
   row: {flexDirection: 'row', paddingRight: SPACE.gutter},
   text: {flex: 1, paddingTop: SPACE.sm},
   // Its height is kept when empty, so that a tick moves no row.
