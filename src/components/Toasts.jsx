@@ -44,6 +44,9 @@ function Note({message, action, error}) {
   );
 }
 
+// A sliding toast would move Undo away from the finger aiming at it.
+const AT_ONCE = {type: 'timing', duration: 0};
+
 const config = {
   note: ({text1, props, isVisible}) =>
     isVisible && <Note message={text1} {...props} />,
@@ -54,6 +57,7 @@ export function Toasts() {
   return (
     <Toast
       config={config}
+      animationConfig={AT_ONCE}
       topOffset={useSafeAreaInsets().top + TARGET + SPACE.md}
     />
   );

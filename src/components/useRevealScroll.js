@@ -7,13 +7,14 @@ import {SPACE} from '../theme/metrics';
  */
 export function useRevealScroll() {
   const scroll = useRef(null);
-  const content = useRef(null);
+
   const view = useRef({top: 0, height: 0, target: null});
 
   const reveal = useCallback(target => {
     view.current.target = target;
-    if (!target || !content.current || view.current.height === 0) return;
-    target.measureLayout(content.current, (_x, y, _width, height) => {
+    const content = scroll.current?.getInnerViewRef();
+    if (!target || !content || view.current.height === 0) return;
+    target.measureLayout(content, (_x, y, _width, height) => {
       const {top, height: room} = view.current;
       const highest = y - SPACE.sm;
       const next = Math.min(
@@ -28,7 +29,7 @@ export function useRevealScroll() {
 
   const scrollProps = {
     ref: scroll,
-    innerViewRef: content,
+
     scrollEventThrottle: 32,
     keyboardShouldPersistTaps: 'handled',
     onScroll: event => (view.current.top = event.nativeEvent.contentOffset.y),

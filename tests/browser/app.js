@@ -80,6 +80,25 @@ export function driver(page) {
       await app.id('event-card').first().click();
       if (subtab) await app.id(`subtab-${subtab}`).click();
     },
+    /** Enters minutes, or `[minutes, fixed time]` pairs, through the segment form. */
+    async addSegments(parts) {
+      await app.button('Add segment').click();
+      for (const [index, part] of parts.entries()) {
+        const [minutes, fixedTime] = [part].flat();
+        await expect(app.field('Title')).toHaveValue('');
+        await app.fill({
+          Title: `Part ${index + 1}`,
+          'Duration (minutes)': String(minutes),
+        });
+        if (fixedTime) {
+          await app.role('radio', 'Fixed time').click();
+          await app.field('Fixed time').fill(fixedTime);
+        }
+        await app
+          .button(index < parts.length - 1 ? 'Save and add another' : 'Save')
+          .click();
+      }
+    },
     async openRun() {
       await app.openEvent();
       await app.id('run-open').click();

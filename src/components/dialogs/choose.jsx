@@ -22,7 +22,6 @@ function Option({
   return (
     <Touch
       aria-current={chosen}
-      accessibilityState={{selected: chosen}}
       testID={testID}
       onPress={onPress}
       style={[layout.row, styles.option]}>
@@ -35,7 +34,11 @@ function Option({
           </Txt>
         )}
       </View>
-      {chosen && <Glyph name="check" tone="done" />}
+      {chosen && (
+        <View role="img" aria-label="✓">
+          <Glyph name="check" tone="done" />
+        </View>
+      )}
     </Touch>
   );
 }

@@ -1,4 +1,4 @@
-import {groupBy, sumOf} from '../../domain/lists';
+import {groupBy} from '../../domain/lists';
 
 // Android cannot read a value much over 2 MB, and a tick rewrites one page.
 export const PAGE_BYTES = 256 * 1024;
@@ -23,14 +23,16 @@ function unitsOf(records) {
 
 /** Records as one or more `{records, json}` pages, with each group kept together. */
 export function packPages(records, groupOf) {
+  const json = JSON.stringify(records);
+  if (json.length <= PAGE_BYTES && bytesOf(json) <= PAGE_BYTES)
+    return [{records, json}];
   const groups = [...groupBy(records, groupOf).values()];
   const units = groups.flatMap(unitsOf);
-  const room =
-    sumOf(units, unit => unit.bytes) < PAGE_BYTES ? PAGE_BYTES : FILL_BYTES;
+
   const pages = [[]];
   let used = 0;
   for (const unit of units) {
-    if (used > 0 && used + unit.bytes > room) {
+    if (used > 0 && used + unit.bytes > FILL_BYTES) {
       pages.push([]);
       used = 0;
     }
