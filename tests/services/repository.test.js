@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+import {createRepository} from '../../src/services/storage/repository';
+import {createMemoryRepository} from '../support/memoryRepository';
+import {createPhoneStorage, recordWrites} from '../support/phoneStorage';
+import {anEvent, aSegment, aTask, times} from '../support/records';
+import {sampleYears} from '../support/sampleData';
+import {storedTables, storedValues} from '../support/storedValues';
+
+const bytesOf = texts => [...texts].map(text => Buffer.byteLength(text));
+const asText = records => records.map(record => JSON.stringify(record)).sort();
+
+describe.each([
+  ['phone', () => createRepository(createPhoneStorage())],
+  ['memory', createMemoryRepository],
+])('the %s repository', (_, create) => {
+  test('a write replaces the table, and clear empties it', async () => {
+    const repository = create();
+    await repository.multiSet({
+      events: [anEvent()],
+      settings: {schemaVersion: 1},
+    });
+    await repository.set('events', [anEvent({id: 'gala'})]);
+    expect(await repository.get('events')).toEqual([anEvent({id: 'gala'})]);
+    expect(await repository.get('settings')).toEqual({schemaVersion: 1});
+    await repository.clear();
+    expect(await repository.get('events')).toEqual([]);
+    expect(await repository.get('settings')).toBeNull();
+  });
+
+  test("replaces one event's records and leaves the others", async () => {
+    const repository = create();
+    const [old, other, next] = ['a', 'b', 'a'].map(eventId => aTask({eventId}));
+    await repository.set('tasks', [old, other]);
+    await repository.set('tasks', new Map([['a', [next]]]));
+    const found = await repository.getByEvent('tasks', ['a', 'b', 'c']);
+    expect(Object.fromEntries(found)).toEqual({a: [next], b: [other], c: []});
+  });
+});
+
+test('1,000 scripted events load whole from small pages, and a tick is one small write', async () => {
+  const {events, segments} = sampleYears(10, '2027-03-20');
+  const values = await storedValues({events, segments});
+  expect(Math.max(...bytesOf(values.values()))).toBeLessThanOrEqual(256 * 1024);
+  const loaded = await storedTables(values);
+  expect(loaded.events).toEqual(events);
+  expect(asText(loaded.segments)).toEqual(asText(segments));
+
+  const storage = createPhoneStorage(values);
+  const repository = createRepository(storage);
+  const {id} = events[500];
+  const [first, ...rest] = (await repository.getByEvent('segments', [id])).get(
+    id,
+  );
+  const writes = recordWrites(storage);
+  await repository.set(
+    'segments',
+    new Map([[id, [{...first, done: true, doneAt: 5}, ...rest]]]),
+  );
+  expect(writes).toHaveLength(1);
+  expect(
+    Buffer.byteLength(Object.values(writes[0]).join('')),
+  ).toBeLessThanOrEqual(300 * 1024);
+});
+
+test('random writes leave the phone and its twin with the same records', async () => {
+  const write = fc.tuple(
+    fc.constantFrom('a', 'b', 'c'),
+    fc.nat(12),
+    fc.constantFrom(0, 3000, 20000),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(write, {maxLength: 8}), async writes => {
+      const storage = createPhoneStorage();
+      const [phone, twin] = [
+        createRepository(storage),
+        createMemoryRepository(),
+      ];
+      for (const [eventId, count, length] of writes) {
+        const records = times(count, index =>
+          aSegment({id: eventId + index, eventId, script: '祝'.repeat(length)}),
+        );
+        await phone.set('segments', new Map([[eventId, records]]));
+        await twin.set('segments', new Map([[eventId, records]]));
+      }
+      expect(asText((await storedTables(storage.values)).segments)).toEqual(
+        asText(await twin.get('segments')),
+      );
+      expect(Math.max(...bytesOf(storage.values.values()))).toBeLessThanOrEqual(
+        256 * 1024,
+      );
+    }),
+    {seed: 1, numRuns: 25},
+  );
+});
