@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, IconButton} from '../../components/Buttons';
 import {choose} from '../../components/dialogs/choose';
 import {confirmDelete} from '../../components/dialogs/confirm';
@@ -28,6 +28,7 @@ export function EventToolbar({event}) {
   const navigation = useNavigation();
   const store = useStore();
   const commit = useCommit();
+  const roomy = useWindowDimensions().width >= 380;
   const [nextStep, ...otherSteps] = statusActions(event);
   const edit = () => navigation.navigate('EventForm', {eventId: event.id});
   const take = step =>
@@ -77,7 +78,7 @@ export function EventToolbar({event}) {
         <>
           <Button
             kind="header"
-            icon={ICONS[nextStep]}
+            icon={roomy && ICONS[nextStep]}
             label={t(`statusAction.${nextStep}`)}
             size={14}
             maxScale={1.2}
@@ -103,5 +104,5 @@ export function EventToolbar({event}) {
 }
 
 const styles = StyleSheet.create({
-  step: {flexShrink: 1, borderRadius: RADIUS.pill},
+  step: {flexShrink: 1, paddingHorizontal: 10, borderRadius: RADIUS.pill},
 });
