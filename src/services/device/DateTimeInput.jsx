@@ -33,7 +33,7 @@ export function DateTimeInput({
       isDate ? instantAt(start, '12:00') : instantAt(ANY_DAY, start),
     ),
     onValueChange: (_, picked) =>
-      onChange(isDate ? dayOf(picked) : timeOf(picked)),
+      onChange((isDate ? dayOf : timeOf)(picked.getTime())),
   };
 
   function onPress() {
