@@ -1,0 +1,91 @@
+import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {useState} from 'react';
+import {Platform, Text} from 'react-native';
+import {LANGUAGES} from '../../../src/data/languages';
+import {DateTimeInput} from '../../../src/services/device/DateTimeInput';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'Wheel',
+  DateTimePickerAndroid: {open: jest.fn()},
+}));
+
+describe.each([
+  ['date', '2027-03-20', '2027-03-28'],
+  ['time', '18:00', '02:30'],
+  ['time', '22:00', '00:30'],
+])('the %s picker, from %s to %s', (mode, suggested, picked) => {
+  const dateOf = value =>
+    new Date(mode === 'date' ? `${value}T12:00` : `2025-01-15T${value}`);
+  const tap = () => fireEvent.press(screen.getByRole('button'));
+  const wheels = () => screen.container.queryAll(node => node.type === 'Wheel');
+  const dialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
+
+  function Field({initial = '', language = LANGUAGES.en}) {
+    const [value, onChange] = useState(initial);
+    return (
+      <>
+        <DateTimeInput
+          {...{mode, value, suggested, language, onChange}}
+          label="When"
+          shown={value || 'None'}
+        />
+        <Text testID="clear" onPress={() => onChange('')} />
+      </>
+    );
+  }
+
+  test('opens on its value, and leaves it unchanged', async () => {
+    await render(<Field initial={picked} />);
+    await tap();
+    const picker = Platform.OS === 'android' ? dialog() : wheels()[0].props;
+    expect(picker.value).toEqual(dateOf(picked));
+    expect(screen.getByText(picked)).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'android') {
+    test('opens a dialog, and changes only when that is confirmed', async () => {
+      await render(<Field />);
+      await tap();
+      expect(dialog()).toMatchObject({
+        mode,
+        value: dateOf(suggested),
+        is24Hour: true,
+      });
+      // The library reports a dismissal to whichever of these is given.
+      const {onDismiss, onChange, value} = dialog();
+      await act(() => (onDismiss ?? onChange)?.({}, value));
+      expect(screen.getByText('None')).toBeOnTheScreen();
+      await act(() => dialog().onValueChange({}, dateOf(picked)));
+      expect(screen.getByText(picked)).toBeOnTheScreen();
+    });
+
+    test("uses the language's 12-hour clock", async () => {
+      await render(<Field language={LANGUAGES.ko} />);
+      await tap();
+      expect(dialog().is24Hour).toBe(false);
+    });
+  } else {
+    test('takes what the wheel shows, and closes on a second tap', async () => {
+      await render(<Field />);
+      await tap();
+      expect(screen.getByText(suggested)).toBeOnTheScreen();
+      expect(wheels()[0].props.value).toEqual(dateOf(suggested));
+      await fireEvent(wheels()[0], 'valueChange', {}, dateOf(picked));
+      await tap();
+      expect(wheels()).toHaveLength(0);
+      expect(screen.getByText(picked)).toBeOnTheScreen();
+    });
+
+    test('opens again after it was cleared while open', async () => {
+      await render(<Field initial={picked} />);
+      await tap();
+      await fireEvent.press(screen.getByTestId('clear'));
+      expect(wheels()).toHaveLength(0);
+      await tap();
+      expect(wheels()).toHaveLength(1);
+      expect(screen.getByText(suggested)).toBeOnTheScreen();
+    });
+  }
+});
