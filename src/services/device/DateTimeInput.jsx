@@ -25,6 +25,7 @@ export function DateTimeInput({
   testID,
 }) {
   const [open, setOpen] = useState(false);
+  const wheelShows = open && value !== '';
   const isDate = mode === 'date';
   const start = value || suggested;
   const picker = {
@@ -43,8 +44,8 @@ export function DateTimeInput({
       return;
     }
     // The wheel reports only when it moves, so what it first shows is the value.
-    if (!open) onChange(start);
-    setOpen(!open || !value);
+    if (!wheelShows) onChange(start);
+    setOpen(!wheelShows);
   }
 
   return (
@@ -57,7 +58,7 @@ export function DateTimeInput({
         style={({pressed}) => pressed && styles.pressed}>
         <Text style={style}>{shown}</Text>
       </Pressable>
-      {open && value !== '' && (
+      {wheelShows && (
         <DateTimePicker
           {...picker}
           display="spinner"
