@@ -8,6 +8,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {fromByteArray, toByteArray} from 'base64-js';
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import {Refusal} from '../../domain/refusal';
 
@@ -23,7 +24,7 @@ async function needRoomFor(bytes) {
     throw new Refusal('backup.noSpace');
 }
 
-/** Offers a backup to the share sheet; says whether the host chose a target. */
+/** Offers a backup to the share sheet; false if the host is known to have cancelled. */
 export async function shareBackup(name, bytes) {
   // The last file is removed only now: its target may read it long after the sheet closes.
   await discard(FOLDER);
@@ -41,7 +42,8 @@ export async function shareBackup(name, bytes) {
     type: 'application/zip',
     failOnCancel: false,
   });
-  return success;
+  // Android reports most finished shares as cancelled (react-native-share#1664).
+  return success || Platform.OS === 'android';
 }
 
 /** The picked file as `{size, read}`, or null if the host cancelled. */
@@ -59,7 +61,11 @@ export async function pickBackup() {
       files: [{uri: picked.uri, fileName: 'restore.zip'}],
       destination: 'cachesDirectory',
     });
-    if (copy.status !== 'success') throw new Error(copy.copyError);
+    if (copy.status !== 'success') {
+      // Android refuses to copy an empty file.
+      if (picked.size === 0) return new Uint8Array();
+      throw new Error(copy.copyError);
+    }
     const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
     try {
       return toByteArray(await readFile(path, 'base64'));
