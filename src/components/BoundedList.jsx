@@ -1,34 +1,33 @@
-import {
-  memo,
-  startTransition,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import {memo, useLayoutEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACE} from '../theme/metrics';
 import {CardRow} from './Card';
+import {useBlocks} from './useBlocks';
 import {useRevealScroll} from './useRevealScroll';
 
-const FIRST_ROWS = 14;
-const MORE_ROWS = 16;
-
-const Slot = memo(({Row, slots, item, ...shared}) => (
-  <View
-    collapsable={false}
-    ref={node => {
-      slots.set(item, node);
-      return () => slots.delete(item);
-    }}>
-    <Row item={item} {...shared} />
-  </View>
-));
+// With a `height`, it only keeps the place of its rows.
+const Block = memo(
+  ({items, height, onHeight, Row, revealed, target, ...shared}) => (
+    <View
+      onLayout={({nativeEvent}) => onHeight(items, nativeEvent.layout.height)}
+      style={[styles.block, {height}]}>
+      {height === undefined &&
+        items.map(item => (
+          <Row
+            key={item}
+            item={item}
+            ref={item === revealed ? target : undefined}
+            {...shared}
+          />
+        ))}
+    </View>
+  ),
+);
 
 /**
- * A card of at most a few hundred rows of any height, each given by its key. It
- * draws a screenful and then the rest in the background, so that, unlike a
- * virtual list, it can bring any row (`revealed`) into view at once.
+ * A virtual list of at most a few hundred rows of any height, each given by its
+ * key. Unlike FlatList it knows every height, so it can bring any row
+ * (`revealed`) into view at once. `Row` hands its `ref` to its outer View.
  */
 export function BoundedList({
   items,
@@ -39,37 +38,32 @@ export function BoundedList({
   empty,
   style,
 }) {
-  const {reveal, scrollProps} = useRevealScroll();
-  const slots = useRef(new Map()).current;
-  const [drawn, setDrawn] = useState(FIRST_ROWS);
-  const revealedAt = items.indexOf(revealed);
-  const count = Math.max(drawn, revealedAt + 1);
-
-  // One spare batch, so that a row added later draws with the rest.
-  useEffect(() => {
-    if (drawn < items.length + MORE_ROWS)
-      startTransition(() => setDrawn(count + MORE_ROWS));
-  }, [drawn, count, items.length]);
-
-  const present = revealedAt >= 0;
-  useLayoutEffect(
-    () => reveal(present ? slots.get(revealed) : null),
-    [reveal, slots, revealed, present],
+  const {blocks, onHeight, onHeaderHeight, onOffset} = useBlocks(
+    items,
+    revealed,
   );
+  const {reveal, scrollProps} = useRevealScroll(onOffset);
+  const target = useRef(null);
+  const present = items.includes(revealed);
+  useLayoutEffect(() => reveal(target.current), [reveal, revealed, present]);
 
   return (
     <ScrollView {...scrollProps} contentContainerStyle={style}>
-      {header}
+      <View
+        onLayout={({nativeEvent}) => onHeaderHeight(nativeEvent.layout.height)}>
+        {header}
+      </View>
       {items.length === 0 ? (
         empty
       ) : (
         <CardRow first last style={styles.card}>
-          {items.slice(0, count).map(item => (
-            <Slot
-              key={item}
+          {blocks.map(block => (
+            <Block
+              key={block.items[0]}
+              {...block}
+              onHeight={onHeight}
               Row={Row}
-              slots={slots}
-              item={item}
+              target={target}
               {...rowProps}
             />
           ))}
@@ -79,4 +73,8 @@ export function BoundedList({
   );
 }
 
-const styles = StyleSheet.create({card: {paddingVertical: SPACE.sm}});
+const styles = StyleSheet.create({
+  // As lines of a wrapping row, blocks keep their layout when another changes.
+  card: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACE.sm},
+  block: {width: '100%'},
+});

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {RADIUS, SPACE, TARGET} from '../theme/metrics';
 import {Glyph} from './Glyph';
 import {layout} from './layout';
@@ -27,7 +27,7 @@ export function Button({
   const [ground, tone] = KINDS[kind];
   return (
     <Touch
-      style={[styles.button, {backgroundColor: useColors()[ground]}, style]}
+      style={[styles.button, usePaints().ground[ground], style]}
       {...props}>
       {icon && <Glyph name={icon} tone={tone} size={(size ?? 15) + 5} />}
       <Txt
@@ -47,7 +47,7 @@ export function IconButton({label, icon, kind = 'bare', style, ...props}) {
   return (
     <Touch
       aria-label={label}
-      style={[styles.round, {backgroundColor: useColors()[ground]}, style]}
+      style={[styles.round, usePaints().ground[ground], style]}
       {...props}>
       <Glyph name={icon} tone={tone} size={24} />
     </Touch>

@@ -1,15 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {RADIUS, SPACE} from '../theme/metrics';
 import {Touch} from './Touch';
 
 export function Card({style, onPress, ...props}) {
-  const colors = useColors();
-  const look = [
-    styles.card,
-    {backgroundColor: colors.card, boxShadow: colors.softShadow},
-    style,
-  ];
+  const {ground, raised} = usePaints();
+  const look = [styles.card, ground.card, raised, style];
   return onPress ? (
     <Touch onPress={onPress} style={look} {...props} />
   ) : (
@@ -19,14 +15,13 @@ export function Card({style, onPress, ...props}) {
 
 /** One row of a long card, so that a list can draw the card row by row. */
 export function CardRow({first, last, style, ...props}) {
-  const backgroundColor = useColors().card;
   return (
     <View
       style={[
         styles.row,
         first && styles.first,
         last && styles.last,
-        {backgroundColor},
+        usePaints().ground.card,
         style,
       ]}
       {...props}

@@ -1,15 +1,23 @@
-import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
-import {useColors} from '../hooks/useLook';
+import CODE_POINTS from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import {StyleSheet, Text} from 'react-native';
+import {usePaints} from '../hooks/useLook';
 
-/** An icon. It is decoration: the control around it carries the name. */
-export function Glyph({name, size = 22, tone = 'text', style}) {
+export const glyphOf = name => String.fromCodePoint(CODE_POINTS[name]);
+
+/**
+ * An icon, or with `children` a text of glyphs. It is decoration: the control
+ * around it carries the name. Lists draw hundreds, so it is one plain Text.
+ */
+export function Glyph({name, size = 22, tone = 'text', style, children}) {
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={useColors()[tone]}
-      style={style}
-    />
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, usePaints().ink[tone], style, {fontSize: size}]}>
+      {children ?? glyphOf(name)}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({glyph: {fontFamily: 'MaterialDesignIcons'}});

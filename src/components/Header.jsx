@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../hooks/useLook';
 import {useWords} from '../hooks/useWords';
 import {RADIUS, SPACE, TARGET} from '../theme/metrics';
 import {IconButton} from './Buttons';
-import {Glyph} from './Glyph';
+import {Glyph, glyphOf} from './Glyph';
 import {layout} from './layout';
 import {Txt} from './Txt';
 
@@ -19,22 +18,15 @@ const MOTIFS = [
   'party-popper',
 ];
 
-const Pattern = memo(({rows}) => (
-  <View style={styles.pattern}>
-    {Array.from({length: rows}, (_, row) => (
-      <View key={row} style={[styles.motifs, row % 2 === 1 && styles.shifted]}>
-        {MOTIFS.map((__, at) => (
-          <Glyph
-            key={at}
-            name={MOTIFS[(at + row * 2) % MOTIFS.length]}
-            tone="headerPattern"
-            style={at % 2 ? styles.leansLeft : styles.leansRight}
-          />
-        ))}
-      </View>
-    ))}
-  </View>
-));
+const PATTERN = [0, 1, 2, 3, 4, 5, 6]
+  .map(row =>
+    [...MOTIFS, ...MOTIFS, ...MOTIFS, ...MOTIFS]
+      .slice((row * 2) % MOTIFS.length)
+      .slice(0, 16)
+      .map(glyphOf)
+      .join(''),
+  )
+  .join('\n');
 
 /**
  * The navy header. A tab's is `large` and has no way back; a detail screen's is
@@ -51,7 +43,9 @@ export function Header({title, large, square, actions, children}) {
         !square && styles.rounded,
         {backgroundColor: useColors().header, paddingTop},
       ]}>
-      <Pattern rows={children ? 4 : 2} />
+      <Glyph tone="headerPattern" style={styles.pattern}>
+        {PATTERN}
+      </Glyph>
       <View style={[layout.row, styles.bar]}>
         {!large && (
           <IconButton
@@ -112,13 +106,13 @@ const styles = StyleSheet.create({
   title: {paddingLeft: SPACE.sm},
   foot: {position: 'absolute', top: 0, left: 0, right: 0, height: 48},
   pattern: {
-    ...StyleSheet.absoluteFill,
-    gap: 20,
-    paddingTop: SPACE.sm,
+    position: 'absolute',
+    top: -70,
+    left: -16,
+    width: 1100,
+    letterSpacing: 40,
+    lineHeight: 46,
+    transform: [{rotate: '-6deg'}],
     pointerEvents: 'none',
   },
-  motifs: {flexDirection: 'row', justifyContent: 'space-around'},
-  shifted: {transform: [{translateX: 28}]},
-  leansLeft: {transform: [{rotate: '-14deg'}]},
-  leansRight: {transform: [{rotate: '12deg'}]},
 });

@@ -1,19 +1,17 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {RADIUS, SPACE} from '../theme/metrics';
 import {layout} from './layout';
 
 /** A screen's ground. Edge-to-edge windows do not resize, so it pads for the keyboard. */
 export function Page({children}) {
   const {left, right} = useSafeAreaInsets();
-  const ground = {
-    backgroundColor: useColors().page,
-    paddingLeft: left,
-    paddingRight: right,
-  };
+  const sides = {paddingLeft: left, paddingRight: right};
   return (
-    <KeyboardAvoidingView behavior="padding" style={[layout.fill, ground]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[layout.fill, usePaints().ground.page, sides]}>
       {children}
     </KeyboardAvoidingView>
   );
@@ -21,19 +19,10 @@ export function Page({children}) {
 
 /** The bar of buttons fixed at a screen's foot. */
 export function FootBar({style, children}) {
-  const colors = useColors();
+  const {ground, raised} = usePaints();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.gutter);
   return (
-    <View
-      style={[
-        styles.bar,
-        {
-          backgroundColor: colors.card,
-          boxShadow: colors.softShadow,
-          paddingBottom,
-        },
-        style,
-      ]}>
+    <View style={[styles.bar, ground.card, raised, {paddingBottom}, style]}>
       {children}
     </View>
   );

@@ -1,23 +1,19 @@
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 
 // Paper's bar animates for 200 ms after a layout pass; a tick must show at once.
 export function ProgressBar({label, percent, style}) {
-  const colors = useColors();
+  const {ground} = usePaints();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, {backgroundColor: colors.line}, style]}>
-      <View
-        style={[
-          styles.bar,
-          {width: `${percent}%`, backgroundColor: colors.action},
-        ]}
-      />
+      style={[styles.track, ground.line, style]}>
+      <View style={[styles.bar, ground.action, {width: `${percent}%`}]} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../hooks/useLook';
 import {useWords} from '../hooks/useWords';
@@ -7,7 +7,11 @@ import {IconButton} from './Buttons';
 import {Input} from './form/Input';
 import {Glyph} from './Glyph';
 
-export function SearchField({label, onChange, inHeader}) {
+export const SearchField = memo(function SearchField({
+  label,
+  onChange,
+  inHeader,
+}) {
   const {t} = useWords();
   const colors = useColors();
   const input = useRef(null);
@@ -52,7 +56,7 @@ export function SearchField({label, onChange, inHeader}) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: {justifyContent: 'center'},

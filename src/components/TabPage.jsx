@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {FAB} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,26 +16,31 @@ const plus = () => <Glyph name="plus" tone="onAction" size={24} />;
 /** The style that lets a tab's list scroll clear of the tab bar and "+". */
 export const useTabListEnd = () => useListEnd(TAB_BAR_ROOM + ADD_BUTTON_ROOM);
 
-/** One of the four tabs: a large header, its content, and `add` as `{label, onPress}`. */
-export function TabPage({title, inHeader, add, children}) {
+const AddButton = memo(function AddButton({label, screen}) {
+  const navigation = useNavigation();
   const {bottom, right} = useSafeAreaInsets();
+  return (
+    <FAB
+      icon={plus}
+      accessibilityLabel={label}
+      onPress={() => navigation.navigate(screen, {})}
+      style={[
+        styles.add,
+        {bottom: bottom + TAB_BAR_ROOM + SPACE.xs, right: right + 20},
+      ]}
+    />
+  );
+});
+
+/** One of the four tabs: a large header, its content, and `add` as `{label, screen}`. */
+export function TabPage({title, inHeader, add, children}) {
   return (
     <Page>
       <Header large title={title}>
         {inHeader}
       </Header>
       {children}
-      {add && (
-        <FAB
-          icon={plus}
-          accessibilityLabel={add.label}
-          onPress={add.onPress}
-          style={[
-            styles.add,
-            {bottom: bottom + TAB_BAR_ROOM + SPACE.xs, right: right + 20},
-          ]}
-        />
-      )}
+      {add && <AddButton {...add} />}
     </Page>
   );
 }

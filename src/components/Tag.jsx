@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {PRIORITY_ICONS, STATUS_LOOKS} from '../data/options';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {useWords} from '../hooks/useWords';
 import {RADIUS} from '../theme/metrics';
 import {Glyph} from './Glyph';
@@ -18,7 +18,7 @@ export function Tag({
   testID,
 }) {
   return (
-    <View style={[styles.tag, {backgroundColor: useColors()[ground]}]}>
+    <View style={[styles.tag, usePaints().ground[ground]]}>
       {icon && <Glyph name={icon} tone={tone} size={15} />}
       <Txt
         type="tag"

@@ -22,6 +22,7 @@ export const TaskRow = memo(function TaskRow({
   today,
   namesEvent,
   onOpen,
+  ref,
 }) {
   const words = useWords();
   const commit = useCommit();
@@ -35,7 +36,7 @@ export const TaskRow = memo(function TaskRow({
   });
   const setDone = done => commit(setTaskDone(task, done));
   return (
-    <View testID="task-row" style={styles.row}>
+    <View ref={ref} testID="task-row" style={styles.row}>
       <CheckBox
         testID="task-check"
         label={[task.title, priority, due?.text, namesEvent && event.title]

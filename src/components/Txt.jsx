@@ -1,5 +1,5 @@
 import {StyleSheet, Text} from 'react-native';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {fontSize} from '../services/device/textScale';
 import {TYPE} from '../theme/metrics';
 
@@ -12,14 +12,14 @@ export function Txt({
   style,
   ...props
 }) {
-  const colors = useColors();
+  const {ink} = usePaints();
   const sized = (size || maxScale) && {
     fontSize: fontSize(size ?? TYPE[type].size, maxScale),
   };
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
-      style={[textStyles[type], {color: colors[tone]}, sized, style]}
+      style={[textStyles[type], ink[tone], sized, style]}
       {...props}
     />
   );

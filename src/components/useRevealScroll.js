@@ -3,11 +3,11 @@ import {SPACE} from '../theme/metrics';
 
 /**
  * Keeps a child of a ScrollView in sight. `reveal` scrolls as little as shows
- * it, and does so again when the keyboard takes room from the view.
+ * it, and does so again when the keyboard takes room from the view. `onOffset`
+ * is told each new scroll position.
  */
-export function useRevealScroll() {
+export function useRevealScroll(onOffset) {
   const scroll = useRef(null);
-
   const view = useRef({top: 0, height: 0, target: null});
 
   const reveal = useCallback(target => {
@@ -29,10 +29,12 @@ export function useRevealScroll() {
 
   const scrollProps = {
     ref: scroll,
-
     scrollEventThrottle: 32,
     keyboardShouldPersistTaps: 'handled',
-    onScroll: event => (view.current.top = event.nativeEvent.contentOffset.y),
+    onScroll({nativeEvent: {contentOffset}}) {
+      view.current.top = contentOffset.y;
+      onOffset?.(contentOffset.y);
+    },
     onScrollBeginDrag: () => (view.current.target = null),
     onLayout({nativeEvent: {layout}}) {
       const {height, target} = view.current;

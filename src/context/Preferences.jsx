@@ -4,12 +4,13 @@ import {useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {LANGUAGES} from '../data/languages';
 import {createFormat} from '../services/format';
-import {i18n, loadLanguage} from '../services/i18n';
+import {i18n, loadLanguage, remembering} from '../services/i18n';
+import {paintsOf} from '../theme/paints';
 import {PAPER_THEMES} from '../theme/paperThemes';
 import {StoreContext} from './StoreContext';
 
 export const WordsContext = createContext(null);
-export const LookContext = createContext(PAPER_THEMES.light);
+export const LookContext = createContext(null);
 
 /** Applies the language and theme settings to everything inside it. */
 export function Preferences({children}) {
@@ -28,6 +29,11 @@ export function Preferences({children}) {
     PAPER_THEMES[systemTheme] ??
     PAPER_THEMES.light;
 
+  const look = useMemo(
+    () => ({...theme, paints: paintsOf(theme.palette)}),
+    [theme],
+  );
+
   const code = loadLanguage(languageSetting);
   const {t} = useTranslation('translation', {
     i18n,
@@ -37,7 +43,7 @@ export function Preferences({children}) {
   const words = useMemo(() => {
     const format = createFormat(code);
     return {
-      t,
+      t: remembering(t),
       format,
       language: {code, ...LANGUAGES[code], dateLocale: format.dateLocale},
     };
@@ -45,7 +51,7 @@ export function Preferences({children}) {
 
   return (
     <WordsContext.Provider value={words}>
-      <LookContext.Provider value={theme}>
+      <LookContext.Provider value={look}>
         <PaperProvider theme={theme}>{children}</PaperProvider>
       </LookContext.Provider>
     </WordsContext.Provider>

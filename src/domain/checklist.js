@@ -1,5 +1,6 @@
 import {PRIORITIES} from '../data/options';
 import {compareText} from './dates';
+import {cachedByIdentity} from './lists';
 
 const UNDATED = '9999';
 
@@ -26,23 +27,23 @@ export function summarise(tasks, today) {
   };
 }
 
-/** High first, then by due date, then as added. A tick never moves a task. */
-export const sortTasks = tasks =>
-  [...tasks].sort(
-    (a, b) =>
-      PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority) ||
-      compareText(a.dueDate ?? UNDATED, b.dueDate ?? UNDATED) ||
-      a.createdAt - b.createdAt,
-  );
+const byDateThenAge = (a, b) =>
+  compareText(a.dueDate ?? UNDATED, b.dueDate ?? UNDATED) ||
+  a.createdAt - b.createdAt;
 
-/** The priorities that have tasks, each with its tasks in order. */
-export function groupTasks(tasks) {
-  const sorted = sortTasks(tasks);
-  return PRIORITIES.map(priority => ({
+/**
+ * The priorities that have tasks, High first, each with its tasks by due date
+ * and then as added. A tick never moves a task.
+ */
+export const groupTasks = cachedByIdentity(tasks =>
+  PRIORITIES.map(priority => ({
     priority,
-    tasks: sorted.filter(task => task.priority === priority),
-  })).filter(group => group.tasks.length > 0);
-}
+    tasks: tasks.filter(task => task.priority === priority).sort(byDateThenAge),
+  })).filter(group => group.tasks.length > 0),
+);
+
+export const sortTasks = tasks =>
+  groupTasks(tasks).flatMap(group => group.tasks);
 
 export const dueNow = (tasks, today) =>
   tasks.filter(task => isDueBy(task, today));

@@ -1,18 +1,24 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useColors, useIsDark} from '../hooks/useLook';
+import {FrontFirst} from './FrontFirst';
 import {PillTabBar} from './PillTabBar';
-import {STACK_SCREENS, TAB_SCREENS} from './screens';
+import {loadLikelyScreens, STACK_SCREENS, TAB_SCREENS} from './screens';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const tabBar = props => <PillTabBar {...props} />;
 
+const frontFirst = ({children}) => <FrontFirst>{children}</FrontFirst>;
+
 const Tabs = () => (
-  <Tab.Navigator tabBar={tabBar} screenOptions={{headerShown: false}}>
+  <Tab.Navigator
+    tabBar={tabBar}
+    screenLayout={frontFirst}
+    screenOptions={{headerShown: false}}>
     {Object.entries(TAB_SCREENS).map(([name, getComponent]) => (
       <Tab.Screen key={name} name={name} getComponent={getComponent} />
     ))}
@@ -22,6 +28,7 @@ const Tabs = () => (
 export function Routes() {
   const background = useColors().page;
   const dark = useIsDark();
+  useEffect(loadLikelyScreens, []);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -44,6 +51,7 @@ export function Routes() {
             key={name}
             name={name}
             getComponent={getComponent}
+            layout={frontFirst}
             options={options[name]}
           />
         ))}

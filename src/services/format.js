@@ -54,6 +54,8 @@ export function createFormat(language) {
   const collator = cached(() => new Intl.Collator(language));
   const major = (minor, currency) => minor / 10 ** minorDigits(currency);
   const formatTime = cached(text => wall('time', '2000-01-01', text));
+  const formatDay = cached(text => wall('day', text));
+  const formatDayAndYear = cached(text => wall('dayAndYear', text));
   const firstOf = month => `2000-${String(month + 1).padStart(2, '0')}-01`;
 
   return {
@@ -61,10 +63,9 @@ export function createFormat(language) {
     time: formatTime,
     /** With the year, unless `today` is given and in the same one. */
     day: (text, today) =>
-      wall(
-        today?.slice(0, 4) === text.slice(0, 4) ? 'day' : 'dayAndYear',
-        text,
-      ),
+      today?.slice(0, 4) === text.slice(0, 4)
+        ? formatDay(text)
+        : formatDayAndYear(text),
     /** An instant's time, with "+1" when it is on a later day than the event. */
     showTime(instant, eventDate) {
       const days =

@@ -35,3 +35,18 @@ export function loadLanguage(setting) {
   }
   return code;
 }
+
+const REMEMBERED_TEXTS = 500;
+
+/** A `t` that keeps its recent texts: i18next is slow, and rows repeat theirs. */
+export function remembering(t) {
+  const texts = new Map();
+  return (key, values) => {
+    const asked = values ? key + JSON.stringify(values) : key;
+    if (!texts.has(asked)) {
+      if (texts.size === REMEMBERED_TEXTS) texts.clear();
+      texts.set(asked, t(key, values));
+    }
+    return texts.get(asked);
+  };
+}

@@ -3,6 +3,7 @@ import {DARK, LIGHT} from './colors';
 
 const themeOf = (base, colors) => ({
   ...base,
+  palette: colors,
   colors: {
     ...base.colors,
     ...colors,

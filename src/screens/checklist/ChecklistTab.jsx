@@ -2,7 +2,6 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BoundedList} from '../../components/BoundedList';
 import {Button} from '../../components/Buttons';
-
 import {EmptyState} from '../../components/EmptyState';
 import {layout} from '../../components/layout';
 import {PriorityTag} from '../../components/Tag';

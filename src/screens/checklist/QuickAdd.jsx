@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../components/Buttons';
 import {relativeText} from '../../components/dueText';
@@ -26,7 +26,12 @@ import {DueDialog} from './DueDialog';
 const NO_DUE = {daysBefore: null, dueDate: null};
 const SEVERAL_LINES = /[\n\r\u2028]/;
 
-export function QuickAdd({event, onAdded, onAddMany, onPasted}) {
+export const QuickAdd = memo(function QuickAdd({
+  event,
+  onAdded,
+  onAddMany,
+  onPasted,
+}) {
   const {t, format} = useWords();
   const store = useStore();
   const commit = useCommit();
@@ -38,17 +43,18 @@ export function QuickAdd({event, onAdded, onAddMany, onPasted}) {
   const [returned, setReturned] = useState({times: 0, text: ''});
   const narrow = useWindowDimensions().width < 380;
 
-  function clear() {
-    typed.current = '';
-    input.current.clear();
+  function refill(text) {
+    typed.current = text;
+    setReturned(({times}) => ({times: times + 1, text}));
   }
 
   function onChangeText(text) {
     typed.current = text;
     setProblem(null);
     if (!SEVERAL_LINES.test(text.trim())) return;
-    clear();
+    // A phone ignores clear() while it reports a change, so the field starts anew.
     input.current.blur();
+    refill('');
     onPasted(text);
   }
 
@@ -62,7 +68,8 @@ export function QuickAdd({event, onAdded, onAddMany, onPasted}) {
     if (refusal) return setProblem(refusal);
 
     const id = newId();
-    clear();
+    typed.current = '';
+    input.current.clear();
     input.current.focus();
     setDue(NO_DUE);
     onAdded(id);
@@ -77,9 +84,8 @@ export function QuickAdd({event, onAdded, onAddMany, onPasted}) {
     )
       return;
     // The save failed, so the words go back into the field.
-    typed.current = tidyLine(`${title} ${typed.current}`);
+    refill(tidyLine(`${title} ${typed.current}`));
     setDue(due);
-    setReturned(({times}) => ({times: times + 1, text: typed.current}));
   }
 
   async function chooseDue() {
@@ -154,7 +160,7 @@ export function QuickAdd({event, onAdded, onAddMany, onPasted}) {
       {problem && <Problem problem={problem} />}
     </FootBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'column', gap: 6, paddingTop: SPACE.sm},

@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useDeferredValue, useMemo, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {memo, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Buttons';
 import {Card} from '../../components/Card';
 import {EmptyState, IconDisc} from '../../components/EmptyState';
+import {FilteredList} from '../../components/FilteredList';
 import {layout} from '../../components/layout';
 import {SearchField} from '../../components/SearchField';
-import {TabPage, useTabListEnd} from '../../components/TabPage';
+import {TabPage} from '../../components/TabPage';
 import {Txt} from '../../components/Txt';
 import {eventsOfClient, searchClients} from '../../domain/clients';
 import {usePicked} from '../../hooks/useData';
@@ -43,29 +44,21 @@ const renderItem = ({item}) => <ClientRow client={item} />;
 export function ClientsScreen({navigation}) {
   const {t} = useWords();
   const clients = useSortedClients();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState('');
   const shown = useMemo(() => searchClients(clients, query), [clients, query]);
-  const add = {
-    label: t('clients.new'),
-    onPress: () => navigation.navigate('ClientForm', {}),
-  };
 
   return (
     <TabPage
       title={t('tab.clients')}
       inHeader={
-        <SearchField inHeader label={t('clients.search')} onChange={setTyped} />
+        <SearchField inHeader label={t('clients.search')} onChange={setQuery} />
       }
-      add={add}>
-      <FlatList
+      add={{label: t('clients.new'), screen: 'ClientForm'}}>
+      <FilteredList
         data={shown}
         renderItem={renderItem}
-        initialNumToRender={8}
-        maxToRenderPerBatch={5}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, useTabListEnd()]}
+        screenful={8}
+        style={styles.list}
         ListEmptyComponent={
           clients.length > 0 ? (
             <EmptyState icon="magnify" title={t('common.noMatches')} />
@@ -77,7 +70,7 @@ export function ClientsScreen({navigation}) {
               <Button
                 icon="plus"
                 label={t('clients.add')}
-                onPress={add.onPress}
+                onPress={() => navigation.navigate('ClientForm', {})}
               />
             </EmptyState>
           )

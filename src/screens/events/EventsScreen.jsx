@@ -1,12 +1,13 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
-import {FlatList, ScrollView, StyleSheet} from 'react-native';
+import {memo, useCallback, useMemo, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {BookingCard} from '../../components/BookingCard';
 import {Button} from '../../components/Buttons';
 import {EmptyState} from '../../components/EmptyState';
+import {FilteredList} from '../../components/FilteredList';
 import {labelled} from '../../components/options';
 import {Pills} from '../../components/Pills';
 import {SearchField} from '../../components/SearchField';
-import {TabPage, useTabListEnd} from '../../components/TabPage';
+import {TabPage} from '../../components/TabPage';
 import {STATUSES} from '../../data/options';
 import {listEvents} from '../../domain/events';
 import {useToday} from '../../hooks/useClock';
@@ -17,13 +18,34 @@ import {DueBanner, ResumeBanner} from './Banners';
 
 const FILTERS = ['all', ...STATUSES];
 
+const ListHead = memo(function ListHead({status, onChange}) {
+  const {t} = useWords();
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled">
+        <Pills
+          label={t('field.status')}
+          options={labelled(t, 'status', FILTERS)}
+          value={status}
+          onChange={onChange}
+          style={styles.filters}
+        />
+      </ScrollView>
+      <ResumeBanner />
+      <DueBanner />
+    </>
+  );
+});
+
 export function EventsScreen({navigation}) {
   const {t} = useWords();
   const events = useEvents();
   const today = useToday();
   const [status, setStatus] = useState('all');
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState('');
   const shown = useMemo(
     () => listEvents(events, status, query),
     [events, status, query],
@@ -53,36 +75,15 @@ export function EventsScreen({navigation}) {
     <TabPage
       title={t('tab.events')}
       inHeader={
-        <SearchField inHeader label={t('events.search')} onChange={setTyped} />
+        <SearchField inHeader label={t('events.search')} onChange={setQuery} />
       }
-      add={{label: t('events.new'), onPress: create}}>
-      <FlatList
+      add={{label: t('events.new'), screen: 'EventForm'}}>
+      <FilteredList
         data={shown}
+        screenful={4}
         renderItem={renderItem}
-        initialNumToRender={5}
-        maxToRenderPerBatch={3}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={useTabListEnd()}
         ListEmptyComponent={empty}
-        ListHeaderComponent={
-          <>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps="handled">
-              <Pills
-                label={t('field.status')}
-                options={labelled(t, 'status', FILTERS)}
-                value={status}
-                onChange={setStatus}
-                style={styles.filters}
-              />
-            </ScrollView>
-            <ResumeBanner />
-            <DueBanner />
-          </>
-        }
+        ListHeaderComponent={<ListHead status={status} onChange={setStatus} />}
       />
     </TabPage>
   );

@@ -1,10 +1,11 @@
 import {useMemo, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, IconButton} from '../../components/Buttons';
 import {choose} from '../../components/dialogs/choose';
 import {EmptyState} from '../../components/EmptyState';
+import {FilteredList} from '../../components/FilteredList';
 import {layout} from '../../components/layout';
-import {TabPage, useTabListEnd} from '../../components/TabPage';
+import {TabPage} from '../../components/TabPage';
 import {Txt} from '../../components/Txt';
 import {inYear, latestFirst, monthOf, totalsByMonth} from '../../domain/money';
 import {useToday} from '../../hooks/useClock';
@@ -72,7 +73,7 @@ function MonthFilter({month, onChange}) {
   );
 }
 
-export function FinanceScreen({navigation}) {
+export function FinanceScreen() {
   const {t} = useWords();
   const all = useSlice('transactions');
   const currency = useSetting('currency');
@@ -86,8 +87,10 @@ export function FinanceScreen({navigation}) {
     () => totalsByMonth(ofYear, currency),
     [ofYear, currency],
   );
-  const shown =
-    month === null ? ofYear : ofYear.filter(entry => monthOf(entry) === month);
+  const shown = useMemo(
+    () => ofYear.filter(entry => month === null || monthOf(entry) === month),
+    [ofYear, month],
+  );
   const hasAny = ofYear.length > 0;
 
   function changeYear(next) {
@@ -101,9 +104,9 @@ export function FinanceScreen({navigation}) {
       inHeader={<YearSelector year={year} onChange={changeYear} />}
       add={{
         label: t('money.new'),
-        onPress: () => navigation.navigate('TransactionForm', {}),
+        screen: 'TransactionForm',
       }}>
-      <FlatList
+      <FilteredList
         data={shown}
         renderItem={({item, index}) => (
           <TransactionRow
@@ -113,10 +116,8 @@ export function FinanceScreen({navigation}) {
             last={index === shown.length - 1}
           />
         )}
-        initialNumToRender={4}
-        maxToRenderPerBatch={6}
-        windowSize={3}
-        contentContainerStyle={[styles.list, useTabListEnd()]}
+        screenful={4}
+        style={styles.list}
         ListHeaderComponent={
           hasAny && (
             <>

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Card} from '../../components/Card';
 import {Figure} from '../../components/Figure';
 import {Txt} from '../../components/Txt';
@@ -6,7 +7,7 @@ import {useSetting} from '../../hooks/useData';
 import {useWords} from '../../hooks/useWords';
 
 /** Income, expenses and net: a card for each currency, the setting's first. */
-export function Totals({transactions, netLabel}) {
+export const Totals = memo(function Totals({transactions, netLabel}) {
   const {t, format} = useWords();
   const totals = totalsByCurrency(transactions, useSetting('currency'));
   return totals.map(({currency, income, expense, net}) => (
@@ -26,4 +27,4 @@ export function Totals({transactions, netLabel}) {
       />
     </Card>
   ));
-}
+});

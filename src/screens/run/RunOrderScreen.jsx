@@ -2,7 +2,6 @@ import {createContext, memo, useContext, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BoundedList} from '../../components/BoundedList';
 import {Button} from '../../components/Buttons';
-
 import {CheckBox} from '../../components/CheckBox';
 import {Header} from '../../components/Header';
 import {layout} from '../../components/layout';
@@ -18,15 +17,16 @@ import {joinFacts, useWords} from '../../hooks/useWords';
 import {SPACE} from '../../theme/metrics';
 import {useClearTicks} from './useClearTicks';
 import {useStayAwake} from './useStayAwake';
+
 const LinesContext = createContext(null);
 
-const Line = memo(function Line({segment, planned, actual, current}) {
+const Line = memo(function Line({segment, planned, actual, current, ref}) {
   const {t} = useWords();
   const commit = useCommit();
   const setDone = done =>
     commit(done ? tickSegment(segment, Date.now()) : untickSegment(segment));
   return (
-    <View testID="order-row" style={styles.row}>
+    <View ref={ref} testID="order-row" style={styles.row}>
       <CheckBox
         label={segment.title}
         checked={segment.done}
@@ -55,7 +55,9 @@ const Line = memo(function Line({segment, planned, actual, current}) {
   );
 });
 
-const Row = ({item}) => <Line {...useContext(LinesContext).get(item)} />;
+const Row = ({item, ref}) => (
+  <Line ref={ref} {...useContext(LinesContext).get(item)} />
+);
 
 function linesOf({t, format}, event, plan, now) {
   const current = currentIndex(plan);
@@ -136,7 +138,6 @@ export function RunOrderScreen({navigation, route: {params}}) {
 
 const styles = StyleSheet.create({
   list: {paddingVertical: SPACE.gutter},
-
   row: {flexDirection: 'row', paddingRight: SPACE.gutter},
   text: {flex: 1, paddingTop: SPACE.sm},
   // Its height is kept when empty, so that a tick moves no row.

@@ -65,7 +65,7 @@ function Stage({event, plan, navigation, params}) {
         {leftOver && leftOver === marksKey(plan) && (
           <RehearsalNotice onClear={clear} onKeep={() => setLeftOver(false)} />
         )}
-        <Script key={row.segment.id} segment={row.segment} />
+        <Script segment={row.segment} />
         <NextSegment event={event} plan={plan} />
       </>
     );

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useLayoutEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Tag} from '../../components/Tag';
 import {Txt} from '../../components/Txt';
@@ -10,11 +10,24 @@ import {RADIUS, SPACE} from '../../theme/metrics';
 // The line above the title has room for a name; a longer entry is repeated here.
 const CUE_LENGTH = 20;
 
-export const Script = memo(function Script({segment: {script, notes, person}}) {
+export const Script = memo(function Script({
+  segment: {id, script, notes, person},
+}) {
   const {t} = useWords();
   const size = useSetting('scriptSize');
+  const scroll = useRef(null);
+  const scrolled = useRef(false);
+  // Each segment's script begins at its top.
+  useLayoutEffect(() => {
+    if (scrolled.current) scroll.current.scrollTo({y: 0, animated: false});
+  }, [id]);
   return (
     <ScrollView
+      ref={scroll}
+      scrollEventThrottle={16}
+      onScroll={({nativeEvent}) =>
+        (scrolled.current = nativeEvent.contentOffset.y !== 0)
+      }
       tabIndex={0}
       style={[styles.card, {backgroundColor: useColors().card}]}
       contentContainerStyle={styles.content}>

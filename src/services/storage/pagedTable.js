@@ -19,6 +19,13 @@ export function createPagedTable(storage, table) {
   const listText = pages =>
     JSON.stringify({pages: pages.map(({key, events}) => ({key, events}))});
 
+  const sameList = (pages, before) =>
+    pages.length === before.length &&
+    pages.every(
+      ({key, events}, at) =>
+        key === before[at].key && sameItems(events, before[at].events),
+    );
+
   async function readList() {
     const root = JSON.parse((await storage.getItem(table)) ?? '[]');
     if (Array.isArray(root)) return [pageOf(table, checkPage(root))];
@@ -102,7 +109,7 @@ export function createPagedTable(storage, table) {
     });
     if (pages.length === 0)
       return {entries: {[table]: '[]'}, pages: [pageOf(table, [])]};
-    if (pages[0].key !== table && listText(pages) !== listText(before)) {
+    if (pages[0].key !== table && !sameList(pages, before)) {
       entries[table] = listText(pages);
     }
     return {entries, pages};
@@ -116,7 +123,7 @@ export function createPagedTable(storage, table) {
     const edited = await editPages(records, eventIds);
     const {entries, pages} = layOut(livePages, edited);
     const keys = pages.map(page => page.key);
-    const leavesPages = livePages.some(
+    const leavesPages = [...edited.keys()].some(
       ({key}) => key !== table && !keys.includes(key),
     );
     return {entries, keys, leavesPages, adopt: () => (livePages = pages)};

@@ -1,4 +1,4 @@
-import {groupBy} from '../../domain/lists';
+import {cachedByIdentity, groupBy, sumOf} from '../../domain/lists';
 
 // Android cannot read a value much over 2 MB, and a tick rewrites one page.
 export const PAGE_BYTES = 256 * 1024;
@@ -11,38 +11,41 @@ const FILL_BYTES = (PAGE_BYTES * 7) / 8;
 const WHOLE_GROUP_BYTES = FILL_BYTES / 3;
 
 const encoder = new TextEncoder();
-const bytesOf = text => encoder.encode(text).length;
 
-function unitsOf(records) {
-  const json = JSON.stringify(records).slice(1, -1);
-  const bytes = bytesOf(json) + 1;
-  return bytes <= WHOLE_GROUP_BYTES || records.length === 1
-    ? [{records, json, bytes}]
-    : records.flatMap(record => unitsOf([record]));
-}
+/**
+ * A record's JSON and its size with the comma after it. Records never change in
+ * place, so a tick encodes only the one it replaces.
+ */
+export const encoded = cachedByIdentity(record => {
+  const json = JSON.stringify(record);
+  return {json, bytes: encoder.encode(json).length + 1};
+});
+
+const bytesOf = records => sumOf(records, record => encoded(record).bytes);
+
+const pageOf = records => ({
+  records,
+  json: `[${records.map(record => encoded(record).json).join(',')}]`,
+});
+
+const unitsOf = group =>
+  bytesOf(group) <= WHOLE_GROUP_BYTES ? [group] : group.map(record => [record]);
 
 /** Records as one or more `{records, json}` pages, with each group kept together. */
 export function packPages(records, groupOf) {
-  const json = JSON.stringify(records);
-  if (json.length <= PAGE_BYTES && bytesOf(json) <= PAGE_BYTES)
-    return [{records, json}];
-  const groups = [...groupBy(records, groupOf).values()];
-  const units = groups.flatMap(unitsOf);
-
+  if (bytesOf(records) < PAGE_BYTES) return [pageOf(records)];
   const pages = [[]];
   let used = 0;
-  for (const unit of units) {
-    if (used > 0 && used + unit.bytes > FILL_BYTES) {
+  for (const unit of [...groupBy(records, groupOf).values()].flatMap(unitsOf)) {
+    const bytes = bytesOf(unit);
+    if (used > 0 && used + bytes > FILL_BYTES) {
       pages.push([]);
       used = 0;
     }
-    pages[pages.length - 1].push(unit);
-    used += unit.bytes;
+    pages[pages.length - 1].push(...unit);
+    used += bytes;
   }
-  return pages.map(page => ({
-    records: page.flatMap(unit => unit.records),
-    json: `[${page.map(unit => unit.json).join(',')}]`,
-  }));
+  return pages.map(pageOf);
 }
 
 /** A stored page's records. A missing or broken page throws: it is not empty. */
