@@ -1,4 +1,4 @@
-import {buf as crc32} from 'crc-32';
+import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 import {LIMITS} from '../../data/limits';
 import {TABLES} from '../../data/tables';
@@ -44,7 +44,7 @@ async function inflate(entry, file, room, onProgress) {
     throw damaged();
   });
   if (!bytes) throw tooLarge();
-  if (crc32(bytes) !== (headerOf(entry).crc32 ?? 0)) throw damaged();
+  if (CRC32.buf(bytes) !== (headerOf(entry).crc32 ?? 0)) throw damaged();
   return bytes;
 }
 
