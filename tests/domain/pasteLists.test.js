@@ -87,6 +87,13 @@ describe('titles', () => {
     expect(titles(long, 'Tip', 'Tip')).toEqual([long, 'Tip', 'Tip']);
   });
 
+  test('control characters do not reach a title', () => {
+    expect(readPaste('\0- Cue\x07 cards\0\x85Mic\x1a').tasks).toEqual([
+      {title: 'Cue cards', done: false},
+      {title: 'Mic', done: false},
+    ]);
+  });
+
   test('any line break splits, and invisible marks go', () => {
     expect(
       titles(

@@ -88,6 +88,16 @@ test('commas split nothing without a header, or past its width', () => {
   expect(titles('Task,Who', 'Pens, tape, glue')).toEqual(['Pens, tape, glue']);
 });
 
+test.each([
+  'Sign\tthe contract,High,TRUE',
+  '"Sign\tthe contract",High,TRUE',
+  'Sign the contract,\tHigh,\tTRUE',
+])('a tab in the CSV row %j is not a column', row => {
+  expect(readPaste(`Task,Priority,Done\n${row}`).tasks).toEqual([
+    {title: 'Sign the contract', priority: 'high', done: true},
+  ]);
+});
+
 test('quotes that are part of a title stay', () => {
   expect(
     titles('"Hello" cue\tHigh', '"Say ""hi"""\tLow', '"Open\tLow'),

@@ -1,10 +1,10 @@
 import {settleCapitals} from './numbering';
 import {isSharedLine} from './shareFormat';
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u2028\u2029]/;
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // The two joiners are left alone inside a line: Hindi and emoji need them.
 const INVISIBLE =
-  /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
+  /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]|(?!\t)\p{Cc}/gu;
 const INVISIBLE_START = /^[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]+/;
 
 const CHAT_PREFIXES = [

@@ -60,7 +60,13 @@ function readCsvRecord(text, start, table) {
 // Word and Notes put a tab after a bullet, which does not make it a column.
 const isBulletLine = line => !takeMarkers(line).text.includes(TAB);
 
+// In a row with just the columns of its CSV header, a tab is part of a cell.
+const fillsCsvHeader = (text, start, table) =>
+  CSV_DELIMITERS.includes(table?.delimiter) &&
+  readRow(text, start, table.delimiter).cells.length === table.width;
+
 function readTabRecord(text, start, line, table) {
+  if (line.includes(TAB) && fillsCsvHeader(text, start, table)) return null;
   const found = readRow(text, start, TAB);
   const filled = found.cells.filter(Boolean);
   const spansLines = found.end > start + line.length;
