@@ -2,7 +2,7 @@ import {EVENT_TYPES} from '../../src/data/options';
 import {saveEvent} from '../../src/domain/changes/events';
 import {percentDone, sortTasks, summarise} from '../../src/domain/checklist';
 import {instantAt} from '../../src/domain/dates';
-import {relativeDueDate} from '../../src/domain/dueDates';
+import {describeDue, relativeDueDate} from '../../src/domain/dueDates';
 import {tasksOf} from '../../src/domain/slices';
 import {
   copiedDrafts,
@@ -58,6 +58,40 @@ test.each([
   ['a past event', '2027-04-01', '2027-03-20'],
 ])('14 days before, for %s', (_, added, due) => {
   expect(relativeDueDate('2027-03-20', 14, added)).toBe(due);
+});
+
+describe('a due date', () => {
+  const due = (fields, today, warns = true) =>
+    describeDue(aTask(fields), anEvent(), today, warns);
+
+  // The event is on 20 March, and the clocks go forward on the 28th.
+  test.each([
+    ['2027-03-10', '2027-03-10', {kind: 'today'}],
+    ['2027-03-11', '2027-03-10', {kind: 'tomorrow'}],
+    ['2027-03-12', '2027-03-10', {kind: 'date'}],
+    ['2027-03-09', '2027-03-10', {kind: 'overdue', days: 1, past: true}],
+    ['2027-02-28', '2027-03-10', {kind: 'overdue', days: 10, past: true}],
+    ['2027-03-20', '2027-03-10', {kind: 'date'}],
+    ['2027-03-21', '2027-03-10', {kind: 'date', afterEvent: true}],
+    ['2027-03-29', '2027-03-28', {kind: 'tomorrow', afterEvent: true}],
+  ])('of %s on %s is %j', (dueDate, today, expected) => {
+    expect(due({dueDate}, today)).toEqual({
+      past: false,
+      afterEvent: false,
+      ...expected,
+    });
+  });
+
+  test('is not overdue for a done task or a closed event', () => {
+    const passed = {kind: 'date', past: true, afterEvent: false};
+    const dueDate = '2027-03-09';
+    expect(due({dueDate, done: true}, '2027-03-10')).toEqual(passed);
+    expect(due({dueDate}, '2027-03-10', false)).toEqual(passed);
+  });
+
+  test('that is not set has no words', () => {
+    expect(due({}, '2027-03-10')).toBeNull();
+  });
 });
 
 test('moving an event moves its relative dates and no others', () => {

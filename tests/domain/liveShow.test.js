@@ -2,20 +2,23 @@ import fc from 'fast-check';
 import {
   clearTicks,
   lastTicked,
+  moveSegment,
   startSegment,
   tickSegment,
   untickSegment,
 } from '../../src/domain/changes/segments';
-import {HOUR, instantAt, MINUTE} from '../../src/domain/dates';
+import {HOUR, instantAt, MINUTE, timeOf} from '../../src/domain/dates';
 import {
   countdownText,
   currentIndex,
   hasRehearsalMarks,
   isRehearsal,
+  isUnderWay,
+  showCandidates,
   showSummary,
   showTiming,
 } from '../../src/domain/liveShow';
-import {planRundown} from '../../src/domain/schedule';
+import {inOrder, planRundown} from '../../src/domain/schedule';
 import {segmentsOf} from '../../src/domain/slices';
 import {anEvent, programme} from '../support/records';
 
@@ -142,6 +145,105 @@ test('undo erases "Starts now" on the segment it leaves', () => {
   expect(apply(started, clearTicks('event'))).toEqual(segments);
 });
 
+// Three hours from 01:00.
+test.each([
+  ['forward', '2027-03-28', '05:00'],
+  ['back', '2027-10-31', '03:00'],
+])('a show counts real minutes when the clocks go %s', (_, date, finish) => {
+  const segments = programme([120, 60]);
+  const timing = (list, minutes) => {
+    const plan = planOf(list, {date, startTime: '01:00'});
+    return showTiming(plan, plan.start + minutes * MINUTE, plan.start);
+  };
+  expect(timing(segments, 90)).toMatchObject({remaining: 1800, behindMin: 0});
+  expect(timeOf(timing(segments, 90).finish)).toBe(finish);
+
+  const late = ticked(segments, [instantAt(date, '01:00') + 130 * MINUTE]);
+  expect(timing(late, 130)).toMatchObject({
+    remaining: 50 * 60,
+    ownLeft: 60 * 60,
+    behindMin: 10,
+  });
+});
+
+describe('moving a segment', () => {
+  const segments = programme([10, 20, 30]);
+
+  test.each([
+    [0, 2, '20@18:00 30@18:20 10@18:50'],
+    [2, 0, '30@18:00 10@18:30 20@18:40'],
+    [0, 1, '20@18:00 10@18:20 30@18:30'],
+    [1, 1, '10@18:00 20@18:10 30@18:30'],
+  ])('from %i to %i gives %s', (from, to, expected) => {
+    const moved = apply(segments, moveSegment(segments[from], to));
+    expect(
+      planOf(moved)
+        .rows.map(row => `${row.segment.durationMin}@${timeOf(row.start)}`)
+        .join(' '),
+    ).toBe(expected);
+    expect(inOrder(moved).map(({position}) => position)).toEqual([0, 1, 2]);
+  });
+
+  test('erases "Starts now" only when another segment becomes current', () => {
+    const started = apply(segments, startSegment(segments[0], at('18:05')));
+    const startedAt = to =>
+      apply(started, moveSegment(segments[2], to)).find(
+        ({id}) => id === segments[0].id,
+      ).startedAt;
+    expect([startedAt(1), startedAt(0)]).toEqual([at('18:05'), null]);
+  });
+
+  test('that was deleted is refused', () => {
+    expect(() => apply(segments.slice(1), moveSegment(segments[0], 1))).toThrow(
+      'error.gone',
+    );
+  });
+});
+
+describe('a show under way', () => {
+  const underWay = (status, segments, now) =>
+    isUnderWay(anEvent({status}), planOf(segments), at(now));
+
+  // The plan is 18:00 to 19:00.
+  test.each([
+    ['ongoing', [], '18:10', true],
+    ['ongoing', [], '07:00+1', true],
+    ['ongoing', [], '07:01+1', false],
+    ['ongoing', ['23:00'], '10:59+1', true],
+    ['ongoing', ['18:30', '19:00'], '19:01', false],
+    ['upcoming', [], '18:10', false],
+    ['upcoming', ['18:30'], '06:29+1', true],
+    ['upcoming', ['18:30'], '06:30+1', false],
+    ['completed', ['18:30'], '18:31', false],
+    ['cancelled', ['18:30'], '18:31', false],
+  ])('%s, ticked at %j, at %s: %s', (status, ticks, now, expected) => {
+    const segments = ticked(programme([30, 30]), ticks.map(at));
+    expect(underWay(status, segments, now)).toBe(expected);
+  });
+
+  test('may have only a "Starts now", but not an empty rundown', () => {
+    const segments = programme([30]);
+    const started = apply(segments, startSegment(segments[0], at('18:05')));
+    expect(underWay('upcoming', started, '18:06')).toBe(true);
+    expect(underWay('ongoing', [], '18:06')).toBe(false);
+  });
+
+  test.each([
+    ['ongoing', '2026-01-01', true],
+    ['upcoming', '2027-03-17', false],
+    ['upcoming', '2027-03-18', true],
+    ['upcoming', '2027-03-21', true],
+    ['upcoming', '2027-03-22', false],
+    ['completed', '2027-03-20', false],
+    ['cancelled', '2027-03-20', false],
+  ])('on 20 March is looked for in %s of %s: %s', (status, date, expected) => {
+    const events = [anEvent({status, date})];
+    expect(showCandidates(events, '2027-03-20')).toEqual(
+      expected ? events : [],
+    );
+  });
+});
+
 describe('a rehearsal', () => {
   const opened = at('18:00') - 48 * HOUR;
 
@@ -178,6 +280,20 @@ describe('a rehearsal', () => {
       estimated: false,
     });
   });
+
+  test('reopened later has an estimated length, unless "Starts now" was pressed', () => {
+    const ticks = [25, 42].map(minutes => opened + minutes * MINUTE);
+    const segments = ticked(programme([30, 15]), ticks);
+    const summary = list => showSummary(planOf(list), opened + HOUR);
+    expect(summary(segments)).toEqual({
+      plannedMin: 45,
+      actualMin: 47,
+      estimated: true,
+    });
+    expect(
+      summary(apply(segments, startSegment(segments[0], opened + MINUTE))),
+    ).toEqual({plannedMin: 45, actualMin: 41, estimated: false});
+  });
 });
 
 test('a finished show compares planned and actual length', () => {
@@ -204,15 +320,18 @@ test.each([
 
 describe('any show', () => {
   const part = fc.tuple(
-    fc.integer({min: 1, max: 60}),
-    fc.constantFrom(null, null, '18:30', '19:15', '21:00'),
+    fc.integer({min: 1, max: 90}),
+    fc.option(
+      fc.nat(360).map(minutes => timeOf(at('17:30') + minutes * MINUTE)),
+      {freq: 2},
+    ),
   );
   const segments = fc.array(part, {minLength: 2, maxLength: 8}).map(programme);
   const instant = fc.nat(240).map(minutes => at('17:30') + minutes * MINUTE);
   const always = check =>
     fc.assert(fc.property(segments, instant, instant, check), {
       seed: 1,
-      numRuns: 100,
+      numRuns: 200,
     });
 
   test('never finishes earlier for a later tick', () => {
@@ -227,14 +346,21 @@ describe('any show', () => {
 
   test('is as it was after a tick and an undo', () => {
     always((list, a, b) => {
-      const before = ticked(list, [Math.min(a, b)]);
-      const after = apply(before, tickSegment(list[1], Math.max(a, b)));
-      expect(apply(after, untickSegment(lastTicked(after)))).toEqual(before);
+      const undone = after => apply(after, untickSegment(lastTicked(after)));
+      const once = ticked(list, [Math.min(a, b)]);
+      const twice = apply(once, tickSegment(list[1], Math.max(a, b)));
+      expect(undone(twice)).toEqual(once);
+      expect(undone(once)).toEqual(list);
     });
   });
 
   test('keeps its plan while it runs', () => {
-    const spans = list => planOf(list).rows.map(({start, end}) => [start, end]);
+    const spans = list =>
+      planOf(list).rows.map(({start, end, overlapMin}) => [
+        start,
+        end,
+        overlapMin,
+      ]);
     always((list, a, b) => {
       expect(spans(apply(ticked(list, [a]), startSegment(list[1], b)))).toEqual(
         spans(list),

@@ -113,6 +113,10 @@ test.each([
   },
 );
 
+test('an end time before the start is on the next day', () => {
+  expect(plan({endTime: '01:00'}, [450]).pastEndMin).toBe(30);
+});
+
 test('the plan ends with the segment that ends last', () => {
   const {end, totalMin} = plan({}, [120, [10, '18:30']]);
   expect([timeOf(end), totalMin]).toEqual(['20:00', 130]);
@@ -141,11 +145,11 @@ describe('any programme', () => {
     .nat(1439)
     .map(minute => new Date(minute * MINUTE).toISOString().slice(11, 16));
   const parts = fc.array(
-    fc.tuple(fc.integer({min: 1, max: 300}), fc.option(time, {freq: 2})),
+    fc.tuple(fc.integer({min: 1, max: 600}), fc.option(time, {freq: 2})),
     {minLength: 1, maxLength: 10},
   );
   const always = check =>
-    fc.assert(fc.property(time, parts, check), {seed: 1, numRuns: 100});
+    fc.assert(fc.property(time, parts, check), {seed: 1, numRuns: 200});
 
   test('keeps its durations, follows without gaps and holds fixed times', () => {
     always((startTime, list) => {
