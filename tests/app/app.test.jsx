@@ -3,7 +3,13 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import App from '../../App';
 import en from '../../src/locales/en.json';
@@ -48,16 +54,26 @@ jest.mock('../../src/components/BookingCard', () => {
   };
   return mocked;
 });
+jest.mock('../../src/components/Txt', () => {
+  const actual = jest.requireActual('../../src/components/Txt');
+  const Txt = props => {
+    mockDrawn.push(props.testID ?? props.children);
+    return <actual.Txt {...props} />;
+  };
+  return {...actual, Txt};
+});
 
+let mockDrawn;
 let storage;
+const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 // Longer than Run mode's guard against a double tap.
-const settle = () => act(() => new Promise(done => setTimeout(done, 600)));
+const settle = () => pass(600);
 const stored = () => storedTables(storage.values);
 const id = testID => screen.getAllByTestId(testID)[0];
 const button = name => screen.getAllByRole('button', {name})[0];
 
 async function press(element) {
-  await fireEvent.press(element);
+  await userEvent.press(element);
   await settle();
 }
 
@@ -68,10 +84,18 @@ async function start() {
   await settle();
 }
 
+async function openRunMode() {
+  await press(id('event-card'));
+  expect(activateKeepAwake).not.toHaveBeenCalled();
+  await press(id('run-open'));
+  await press(id('confirm-yes'));
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   card.fault.on = false;
-  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-20T18:05'));
+  mockDrawn = [];
+  jest.useFakeTimers({now: Date.parse('2027-03-20T18:05')});
 });
 
 test('a task ticked in an event is stored', async () => {
@@ -81,21 +105,25 @@ test('a task ticked in an event is stored', async () => {
   await press(screen.getByText('Riverside wedding'));
   await press(id('subtab-checklist'));
   expect(await done()).toBe(false);
-  await press(screen.getByRole('checkbox', {name: /^Sound check/}));
+  expect(id('checklist-percent')).toHaveTextContent('29%');
+  await fireEvent.press(screen.getByRole('checkbox', {name: /^Sound check/}));
+  expect(id('checklist-percent')).toHaveTextContent('43%');
+  await settle();
   expect(await done()).toBe(true);
+
+  await press(id('subtab-rundown'));
+  expect(id('run-open')).toBeOnTheScreen();
 });
 
 test('Run mode advances, stores the tick and keeps the screen on', async () => {
   await start();
-  await press(screen.getByText('Riverside wedding'));
-  expect(activateKeepAwake).not.toHaveBeenCalled();
-  await press(id('run-open'));
-  await press(id('confirm-yes'));
+  await openRunMode();
   expect(activateKeepAwake).toHaveBeenCalledTimes(1);
   expect(id('run-current')).toHaveTextContent(/Guests arrive/);
 
-  await press(id('run-done'));
+  await fireEvent.press(id('run-done'));
   expect(id('run-current')).toHaveTextContent(/Opening words/);
+  await settle();
   expect(
     (await stored()).segments.filter(segment => segment.done),
   ).toMatchObject([{title: 'Guests arrive'}]);
@@ -105,6 +133,22 @@ test('Run mode advances, stores the tick and keeps the screen on', async () => {
   await press(id('confirm-yes'));
   expect(screen.queryByTestId('run-current')).toBeNull();
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test("the clock's second redraws only the time labels", async () => {
+  await start();
+  await openRunMode();
+  // An early tick adds the segment's own countdown.
+  await press(id('run-done'));
+  await pass(Date.parse('2027-03-20T18:05:10') - Date.now());
+  expect(id('run-remaining')).toHaveTextContent('19:50');
+
+  for (const remaining of ['19:49', '19:48', '19:47']) {
+    mockDrawn = [];
+    await pass(1000);
+    expect(id('run-remaining')).toHaveTextContent(remaining);
+    expect(mockDrawn.sort()).toEqual(['run-clock', 'run-own', 'run-remaining']);
+  }
 });
 
 test.each([
@@ -137,9 +181,6 @@ test('a rendering error leads to recovery, where export works', async () => {
   expect(screen.getByText(en.trouble.crashed.title)).toBeOnTheScreen();
 
   await press(id('backup-export'));
-  // The ZIP is written over many turns of the real event loop.
-  for (let turn = 0; turn < 50 && !shareBackup.mock.lastCall; turn++)
-    await settle();
   expect(shareBackup).toHaveBeenCalledWith(
     expect.stringMatching(/\.zip$/),
     expect.any(Uint8Array),
