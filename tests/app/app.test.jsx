@@ -106,7 +106,7 @@ test('a task ticked in an event is stored', async () => {
   await press(id('subtab-checklist'));
   expect(await done()).toBe(false);
   expect(id('checklist-percent')).toHaveTextContent('29%');
-  await fireEvent.press(screen.getByRole('checkbox', {name: /^Sound check/}));
+  await userEvent.press(screen.getByRole('checkbox', {name: /^Sound check/}));
   expect(id('checklist-percent')).toHaveTextContent('43%');
   await settle();
   expect(await done()).toBe(true);
@@ -121,7 +121,7 @@ test('Run mode advances, stores the tick and keeps the screen on', async () => {
   expect(activateKeepAwake).toHaveBeenCalledTimes(1);
   expect(id('run-current')).toHaveTextContent(/Guests arrive/);
 
-  await fireEvent.press(id('run-done'));
+  await userEvent.press(id('run-done'));
   expect(id('run-current')).toHaveTextContent(/Opening words/);
   await settle();
   expect(
