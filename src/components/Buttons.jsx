@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {usePaints} from '../hooks/useLook';
 import {RADIUS, SPACE, TARGET} from '../theme/metrics';
@@ -15,7 +16,7 @@ const KINDS = {
   bare: [undefined, 'text'],
 };
 
-export function Button({
+export const Button = memo(function Button({
   label,
   icon,
   kind = 'primary',
@@ -40,9 +41,15 @@ export function Button({
       </Txt>
     </Touch>
   );
-}
+});
 
-export function IconButton({label, icon, kind = 'bare', style, ...props}) {
+export const IconButton = memo(function IconButton({
+  label,
+  icon,
+  kind = 'bare',
+  style,
+  ...props
+}) {
   const [ground, tone] = KINDS[kind];
   return (
     <Touch
@@ -52,7 +59,7 @@ export function IconButton({label, icon, kind = 'bare', style, ...props}) {
       <Glyph name={icon} tone={tone} size={24} />
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

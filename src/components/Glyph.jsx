@@ -1,4 +1,5 @@
 import CODE_POINTS from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import {memo} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {usePaints} from '../hooks/useLook';
 
@@ -8,7 +9,13 @@ export const glyphOf = name => String.fromCodePoint(CODE_POINTS[name]);
  * An icon, or with `children` a text of glyphs. It is decoration: the control
  * around it carries the name. Lists draw hundreds, so it is one plain Text.
  */
-export function Glyph({name, size = 22, tone = 'text', style, children}) {
+export const Glyph = memo(function Glyph({
+  name,
+  size = 22,
+  tone = 'text',
+  style,
+  children,
+}) {
   return (
     <Text
       aria-hidden
@@ -18,6 +25,6 @@ export function Glyph({name, size = 22, tone = 'text', style, children}) {
       {children ?? glyphOf(name)}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({glyph: {fontFamily: 'MaterialDesignIcons'}});

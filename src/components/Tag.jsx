@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PRIORITY_ICONS, STATUS_LOOKS} from '../data/options';
 import {usePaints} from '../hooks/useLook';
@@ -8,7 +9,7 @@ import {layout} from './layout';
 import {Txt} from './Txt';
 
 /** A small pill that states a fact. */
-export function Tag({
+export const Tag = memo(function Tag({
   label,
   icon,
   tone = 'neutral',
@@ -31,7 +32,7 @@ export function Tag({
       </Txt>
     </View>
   );
-}
+});
 
 export function PriorityTag({priority}) {
   const {t} = useWords();

@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {usePaints} from '../hooks/useLook';
 import {fontSize} from '../services/device/textScale';
 import {TYPE} from '../theme/metrics';
 
 /** Text in one of the theme's types and colours. `maxScale` caps large text. */
-export function Txt({
+export const Txt = memo(function Txt({
   type = 'body',
   tone = 'text',
   size,
@@ -23,7 +24,7 @@ export function Txt({
       {...props}
     />
   );
-}
+});
 
 export const textStyles = StyleSheet.create(
   Object.fromEntries(

@@ -42,3 +42,9 @@ export const updateById = (records, id, fields) =>
 
 export const withoutId = (records, id) =>
   records.filter(record => record.id !== id);
+
+/** A list cut into pieces of at most `size`. */
+export const inPieces = (items, size) =>
+  Array.from({length: Math.ceil(items.length / size)}, (_, piece) =>
+    items.slice(piece * size, (piece + 1) * size),
+  );

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Button, IconButton} from '../../components/Buttons';
 import {Card} from '../../components/Card';
 import {layout} from '../../components/layout';
@@ -49,14 +50,17 @@ export const ChecklistProgress = memo(function ChecklistProgress({
   const oneLine =
     useWindowDimensions().width / useTextScale() >= ONE_LINE_WIDTH;
 
-  async function share() {
+  const toggleHidden = useLatestCallback(() =>
+    commit(changeSettings({hideDone: !hideDone})),
+  );
+  const share = useLatestCallback(async () => {
     try {
       if ((await shareText(asText(words, event, tasks, today))) === 'copied')
         showToast(t('checklist.copied'));
     } catch {
       showToast(t('error.share'), {error: true});
     }
-  }
+  });
 
   return (
     <Card style={styles.card}>
@@ -97,7 +101,7 @@ export const ChecklistProgress = memo(function ChecklistProgress({
             kind="bare"
             size={13}
             label={t(hideDone ? 'checklist.showDone' : 'checklist.hideDone')}
-            onPress={() => commit(changeSettings({hideDone: !hideDone}))}
+            onPress={toggleHidden}
             style={styles.hide}
           />
         </View>

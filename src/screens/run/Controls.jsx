@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Button, IconButton} from '../../components/Buttons';
 import {layout} from '../../components/layout';
 import {setStatus} from '../../domain/changes/events';
@@ -32,18 +33,21 @@ export function Controls({event, plan, segment}) {
     )
       navigation.goBack();
   }
+  // Handlers that stay the same spare the buttons a redraw on each tick.
+  const advance = useLatestCallback(
+    once(() => (segment ? commit(tickSegment(segment, Date.now())) : finish())),
+  );
+  const undo = useLatestCallback(() => commit(untickSegment(last)));
   const main = segment
     ? {
         testID: 'run-done',
         icon: 'circle-outline',
         size: 22,
         label: t('run.done'),
-        onPress: once(() => commit(tickSegment(segment, Date.now()))),
       }
     : {
         size: 17,
         label: t(isActive(event) ? 'run.markCompleted' : 'common.close'),
-        onPress: once(finish),
       };
 
   return (
@@ -53,12 +57,13 @@ export function Controls({event, plan, segment}) {
         icon="undo"
         label={t('common.undo')}
         disabled={!last}
-        onPress={() => commit(untickSegment(last))}
+        onPress={undo}
         style={styles.undo}
       />
       <Button
         {...main}
         disabled={!settled}
+        onPress={advance}
         maxScale={STAGE_SCALE}
         style={styles.main}
       />

@@ -1,5 +1,6 @@
 import {memo, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Glyph} from '../../components/Glyph';
 import {layout} from '../../components/layout';
 import {Tag} from '../../components/Tag';
@@ -19,21 +20,20 @@ const START_WIDTH = 76;
 // How wide a bold figure is, as a share of its size.
 const FIGURE_WIDTH = 0.62;
 
-const Fact = memo(({tone, ...fact}) => (
+const Fact = ({tone, ...fact}) => (
   <Tag
     tone={tone}
     ground={tone ? undefined : 'soft'}
     maxScale={STAGE_SCALE}
     {...fact}
   />
-));
+);
 
-const StartsNow = memo(function StartsNow({segment}) {
+const StartsNow = memo(function StartsNow({onPress}) {
   const {t} = useWords();
-  const commit = useCommit();
   return (
     <Touch
-      onPress={() => commit(startSegment(segment, Date.now()))}
+      onPress={onPress}
       style={[styles.start, {backgroundColor: useColors().soft}]}>
       <Glyph name="timer-play-outline" size={20} />
       <Txt type="tag" size={11} maxScale={1} style={layout.centred}>
@@ -46,6 +46,10 @@ const StartsNow = memo(function StartsNow({segment}) {
 /** The times that change each second. Nothing else on the stage follows the clock. */
 export function Countdown({event, plan, segment, openedAt}) {
   const words = useWords();
+  const commit = useCommit();
+  const start = useLatestCallback(() =>
+    commit(startSegment(segment, Date.now())),
+  );
   const {width, height} = useWindowDimensions();
   const timing = showTiming(plan, useSecond(), openedAt);
   const seconds = timing.rehearsal ? timing.ownLeft : timing.remaining;
@@ -78,7 +82,7 @@ export function Countdown({event, plan, segment, openedAt}) {
           style={[layout.fill, layout.figures, {lineHeight: tallest * 1.1}]}>
           {text}
         </Txt>
-        <StartsNow segment={segment} />
+        <StartsNow onPress={start} />
       </View>
       <ScrollView
         tabIndex={0}

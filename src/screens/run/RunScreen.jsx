@@ -109,19 +109,16 @@ function Stage({event, plan, navigation, params}) {
   );
 }
 
+function Show(props) {
+  const {event, plan} = usePlan(props.params.eventId);
+  return plan && <Stage event={event} plan={plan} {...props} />;
+}
+
 export function RunScreen({navigation, route: {params}}) {
-  const {event, plan} = usePlan(params.eventId);
   useStayAwake();
   return (
     <Page>
-      {plan && (
-        <Stage
-          event={event}
-          plan={plan}
-          navigation={navigation}
-          params={params}
-        />
-      )}
+      <Show navigation={navigation} params={params} />
     </Page>
   );
 }

@@ -1,8 +1,8 @@
 // A table's own key holds its JSON array while that fits one page. After that
 // it holds the list of live pages, each stored under "table/number".
 import {EVENT_TABLES} from '../../data/tables';
-import {groupBy, sameItems} from '../../domain/lists';
-import {checkPage, packPages} from './pages';
+import {groupBy, inPieces, sameItems} from '../../domain/lists';
+import {BATCH_KEYS, checkPage, packPages} from './pages';
 
 export function createPagedTable(storage, table) {
   const byEvent = EVENT_TABLES.includes(table);
@@ -39,9 +39,9 @@ export function createPagedTable(storage, table) {
 
   async function fill(pages) {
     const unread = pages.filter(page => !page.records);
-    if (unread.length > 0) {
-      const texts = await storage.getMany(unread.map(page => page.key));
-      for (const page of unread)
+    for (const batch of inPieces(unread, BATCH_KEYS)) {
+      const texts = await storage.getMany(batch.map(page => page.key));
+      for (const page of batch)
         page.records = checkPage(JSON.parse(texts[page.key]));
     }
     return pages;
@@ -88,7 +88,7 @@ export function createPagedTable(storage, table) {
     return edited;
   }
 
-  function layOut(before, edited) {
+  function layOut(before, edited, pageBytes) {
     const entries = {};
     let lastNumber = Math.max(
       0,
@@ -98,7 +98,7 @@ export function createPagedTable(storage, table) {
       const records = edited.get(page);
       if (!records) return [page];
       if (records.length === 0) return [];
-      const packed = packPages(records, groupOf);
+      const packed = packPages(records, groupOf, pageBytes);
       const keepsKey = page.key !== table || packed.length === 1;
       return packed.map((piece, index) => {
         const key =
@@ -130,9 +130,13 @@ export function createPagedTable(storage, table) {
   }
 
   /** As planWrite, without reading what is there, which may be broken. */
-  function planReplacement(records) {
+  function planReplacement(records, pageBytes) {
     const blank = pageOf(table, []);
-    const {entries, pages} = layOut([blank], new Map([[blank, records]]));
+    const {entries, pages} = layOut(
+      [blank],
+      new Map([[blank, records]]),
+      pageBytes,
+    );
     return {
       entries,
       keys: pages.map(page => page.key),

@@ -1,14 +1,11 @@
 import {cachedByIdentity, groupBy, sumOf} from '../../domain/lists';
 
-// Android cannot read a value much over 2 MB, and a tick rewrites one page.
-export const PAGE_BYTES = 256 * 1024;
-
-// New pages are left with room to grow, so that a tick seldom splits one.
-const FILL_BYTES = (PAGE_BYTES * 7) / 8;
-
-// A larger event flows over into the next page. That keeps pages two-thirds
-// full, and the largest restore under the 999 keys of one batch.
-const WHOLE_GROUP_BYTES = FILL_BYTES / 3;
+// A tick rewrites one page, so pages are small. Android cannot read a value much
+// over 2 MB, nor name more than 999 keys in a batch, so a restore too big for
+// small pages takes large ones.
+export const PAGE_BYTES = 64 * 1024;
+export const LARGE_PAGE_BYTES = 256 * 1024;
+export const BATCH_KEYS = 999;
 
 const encoder = new TextEncoder();
 
@@ -28,17 +25,19 @@ const pageOf = records => ({
   json: `[${records.map(record => encoded(record).json).join(',')}]`,
 });
 
-const unitsOf = group =>
-  bytesOf(group) <= WHOLE_GROUP_BYTES ? [group] : group.map(record => [record]);
-
 /** Records as one or more `{records, json}` pages, with each group kept together. */
-export function packPages(records, groupOf) {
-  if (bytesOf(records) < PAGE_BYTES) return [pageOf(records)];
+export function packPages(records, groupOf, pageBytes = PAGE_BYTES) {
+  if (bytesOf(records) < pageBytes) return [pageOf(records)];
+  // New pages are left with room to grow, so that a tick seldom splits one.
+  const fill = (pageBytes * 7) / 8;
+  // A group too big for a small page flows over into the next one.
+  const unitsOf = group =>
+    bytesOf(group) < PAGE_BYTES ? [group] : group.map(record => [record]);
   const pages = [[]];
   let used = 0;
   for (const unit of [...groupBy(records, groupOf).values()].flatMap(unitsOf)) {
     const bytes = bytesOf(unit);
-    if (used > 0 && used + bytes > FILL_BYTES) {
+    if (used > 0 && used + bytes > fill) {
       pages.push([]);
       used = 0;
     }

@@ -1,6 +1,7 @@
 import {TABLES} from '../../data/tables';
-import {groupBy} from '../../domain/lists';
+import {groupBy, inPieces, sumOf} from '../../domain/lists';
 import {createPagedTable} from './pagedTable';
+import {BATCH_KEYS, LARGE_PAGE_BYTES, PAGE_BYTES} from './pages';
 
 /**
  * The tables and settings on an AsyncStorage 3 store. Calls must not overlap:
@@ -35,21 +36,37 @@ export function createRepository(storage) {
     return new Map(eventIds.map(id => [id, groups.get(id) ?? []]));
   }
 
-  function plan(name, value, replace) {
-    if (replace) return tables[name].planReplacement(value);
-    return value instanceof Map
-      ? tables[name].planWrite(
-          [...value.values()].flat(),
-          new Set(value.keys()),
-        )
-      : tables[name].planWrite(value);
+  async function planWrites(changes) {
+    const plans = [];
+    for (const [name, value] of Object.entries(changes)) {
+      const part =
+        value instanceof Map
+          ? [[...value.values()].flat(), new Set(value.keys())]
+          : [value];
+      plans.push({name, ...(await tables[name].planWrite(...part))});
+    }
+    return plans;
+  }
+
+  function planReplacements(changes) {
+    const planned = pageBytes =>
+      Object.entries(changes).map(([name, records]) => ({
+        name,
+        ...tables[name].planReplacement(records, pageBytes),
+      }));
+    const plans = planned(PAGE_BYTES);
+    // One more key holds the settings.
+    return sumOf(plans, plan => Object.keys(plan.entries).length) < BATCH_KEYS
+      ? plans
+      : planned(LARGE_PAGE_BYTES);
   }
 
   async function removeUnlisted(name, keys) {
     const stale = (await tables[name].storedPageKeys()).filter(
       key => !keys.includes(key),
     );
-    if (stale.length > 0) await storage.removeMany(stale);
+    for (const batch of inPieces(stale, BATCH_KEYS))
+      await storage.removeMany(batch);
   }
 
   /**
@@ -58,12 +75,10 @@ export function createRepository(storage) {
    */
   async function multiSet({settings, ...changes}, {replace = false} = {}) {
     const entries = settings ? {settings: JSON.stringify(settings)} : {};
-    const plans = [];
-    for (const [name, value] of Object.entries(changes)) {
-      const planned = await plan(name, value, replace);
-      Object.assign(entries, planned.entries);
-      plans.push({name, ...planned});
-    }
+    const plans = replace
+      ? planReplacements(changes)
+      : await planWrites(changes);
+    Object.assign(entries, ...plans.map(plan => plan.entries));
     if (Object.keys(entries).length > 0) await storage.setMany(entries);
     plans.forEach(({adopt}) => adopt());
     for (const {name, keys, leavesPages} of plans) {
