@@ -45,10 +45,23 @@ export function BoundedList({
   const {reveal, scrollProps} = useRevealScroll(onOffset);
   const target = useRef(null);
   const present = items.includes(revealed);
-  useLayoutEffect(() => reveal(target.current), [reveal, revealed, present]);
+  const growing = useRef(false);
+  useLayoutEffect(() => {
+    growing.current = present;
+    reveal(target.current);
+  }, [reveal, revealed, present]);
+
+  // Android scrolls before it has drawn a new last row, and so stops short of it.
+  function onContentSizeChange() {
+    if (growing.current) reveal(target.current);
+    growing.current = false;
+  }
 
   return (
-    <ScrollView {...scrollProps} contentContainerStyle={style}>
+    <ScrollView
+      {...scrollProps}
+      onContentSizeChange={onContentSizeChange}
+      contentContainerStyle={style}>
       <View
         onLayout={({nativeEvent}) => onHeaderHeight(nativeEvent.layout.height)}>
         {header}

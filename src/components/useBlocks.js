@@ -10,6 +10,8 @@ import {useWindowDimensions} from 'react-native';
 import {intoBlocks} from '../domain/blocks';
 
 const BLOCK_ROWS = 10;
+// A usual list stays drawn whole.
+const FEW_ROWS = 60;
 const SCROLL_STEP = 200;
 // How far past each edge of the screen rows stay drawn.
 const MARGIN = 600;
@@ -46,7 +48,7 @@ export function useBlocks(items, revealed) {
     end += known?.height ?? 0;
     if (index === revealedAt) return {items: block, revealed};
     const far = end < offset - MARGIN || start > offset + screen + MARGIN;
-    return far && known?.block === block
+    return far && items.length > FEW_ROWS && known?.block === block
       ? {items: block, height: known.height}
       : {items: block};
   });

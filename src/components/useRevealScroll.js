@@ -12,24 +12,24 @@ export function useRevealScroll(onOffset) {
 
   const reveal = useCallback(target => {
     view.current.target = target;
-    const content = scroll.current?.getInnerViewRef();
-    if (!target || !content || view.current.height === 0) return;
-    target.measureLayout(content, (_x, y, _width, height) => {
-      const {top, height: room} = view.current;
-      const highest = y - SPACE.sm;
-      const next = Math.min(
-        highest,
-        Math.max(top, y + height + SPACE.sm - room),
-      );
-      if (next === top) return;
-      view.current.top = next;
-      scroll.current?.scrollTo({y: Math.max(0, next), animated: false});
-    });
+    const {top, height: room} = view.current;
+    if (!target || room === 0) return;
+    const {top: edge, height} = target.getBoundingClientRect();
+    // It is gone, or on a covered screen.
+    if (height === 0) return;
+    const content = scroll.current.getInnerViewRef().getBoundingClientRect();
+    const y = edge - content.top;
+    const next = Math.min(
+      y - SPACE.sm,
+      Math.max(top, y + height + SPACE.sm - room),
+    );
+    if (next !== top)
+      scroll.current.scrollTo({y: Math.max(0, next), animated: false});
   }, []);
 
   const scrollProps = {
     ref: scroll,
-    scrollEventThrottle: 32,
+    scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
     onScroll({nativeEvent: {contentOffset}}) {
       view.current.top = contentOffset.y;
