@@ -8,43 +8,73 @@ import {layout} from './layout';
 import {StatusTag, Tag} from './Tag';
 import {Txt} from './Txt';
 
-/** An event's title and main facts. `full` shows every word, and the end time. */
-export function EventFacts({event, today, full, children}) {
+/**
+ * An event's title and main facts. `full` shows every word, the end time and the
+ * fee; `tight` takes less height.
+ */
+export function EventFacts({event, today, full, tight}) {
   const {t, format} = useWords();
   const client = useRecord('clients', event.clientId);
   const times = [event.startTime, full && event.endTime]
     .filter(Boolean)
     .map(format.time);
+  const status = <StatusTag status={event.status} bare={tight} />;
   const lines = full ? undefined : 1;
   return (
     <>
       <View style={[layout.wrap, layout.spread]}>
         <View style={[layout.row, styles.name]}>
-          <View role="img" aria-label={t(`type.${event.type}`)}>
-            <IconDisc icon={TYPE_ICONS[event.type]} tone="neutral" size={36} />
+          <View
+            accessible={full}
+            role="img"
+            aria-label={t(`type.${event.type}`)}>
+            {' '}
+            <IconDisc
+              icon={TYPE_ICONS[event.type]}
+              tone="neutral"
+              size={tight ? 28 : 36}
+            />
           </View>
           <Txt
-            type={full ? 'title' : 'heading'}
+            type={full && !tight ? 'title' : 'heading'}
             role={full ? 'heading' : undefined}
             numberOfLines={full ? undefined : 2}
             style={layout.shrink}>
             {event.title}
           </Txt>
         </View>
-        <StatusTag status={event.status} />
+        {!tight && status}
       </View>
       <View style={layout.wrap}>
+        {tight && status}
         <Tag
+          bare={tight}
           icon="calendar-outline"
           label={joinFacts([format.day(event.date, today), times.join('–')])}
         />
         {event.venue !== '' && (
-          <Tag icon="map-marker-outline" label={event.venue} lines={lines} />
+          <Tag
+            bare={tight}
+            icon="map-marker-outline"
+            label={event.venue}
+            lines={lines}
+          />
         )}
         {client && (
-          <Tag icon="account-outline" label={client.name} lines={lines} />
+          <Tag
+            bare={tight}
+            icon="account-outline"
+            label={client.name}
+            lines={lines}
+          />
         )}
-        {children}
+        {full && event.feeMinor > 0 && (
+          <Tag
+            bare={tight}
+            icon="cash"
+            label={format.money(event.feeMinor, event.currency)}
+          />
+        )}
         {isOverdue(event, today) && (
           <Tag tone="high" icon="alert-outline" label={t('events.overdue')} />
         )}

@@ -8,18 +8,20 @@ import {Glyph} from './Glyph';
 import {layout} from './layout';
 import {Txt} from './Txt';
 
-/** A small pill that states a fact. */
+/** A small pill that states a fact; a `bare` one is only its icon and words. */
 export const Tag = memo(function Tag({
   label,
   icon,
   tone = 'neutral',
   ground = `${tone}Ground`,
+  bare,
   lines,
   maxScale,
   testID,
 }) {
+  const paint = usePaints().ground[ground];
   return (
-    <View style={[styles.tag, usePaints().ground[ground]]}>
+    <View style={[styles.tag, bare ? styles.bare : [styles.pill, paint]]}>
       {icon && <Glyph name={icon} tone={tone} size={15} />}
       <Txt
         type="tag"
@@ -45,9 +47,11 @@ export function PriorityTag({priority}) {
   );
 }
 
-export function StatusTag({status}) {
+export function StatusTag({status, bare}) {
   const {t} = useWords();
-  return <Tag label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />;
+  return (
+    <Tag label={t(`status.${status}`)} bare={bare} {...STATUS_LOOKS[status]} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -57,6 +61,9 @@ const styles = StyleSheet.create({
     gap: 4,
     flexShrink: 1,
     maxWidth: '100%',
+  },
+  bare: {paddingRight: 4},
+  pill: {
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: RADIUS.button,

@@ -74,7 +74,9 @@ export function createFormat(language) {
     },
     clock: instant => dates('clock').format(wallClock(instant)),
     month: month => wall('month', firstOf(month)),
-    monthInitial: month => wall('monthInitial', firstOf(month)),
+    // Twelve of them share a small screen, so "12月" is "12".
+    monthInitial: month =>
+      wall('monthInitial', firstOf(month)).replace(/^(\d+)\D+$/, '$1'),
     percent: whole => percents().format(whole / 100),
     money: (minor, currency) =>
       currencies(currency).format(major(minor, currency)),

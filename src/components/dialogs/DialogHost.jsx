@@ -1,5 +1,12 @@
 import {useEffect, useRef, useSyncExternalStore} from 'react';
-import {Keyboard, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {Modal} from 'react-native-paper';
 import {useColors} from '../../hooks/useLook';
 import {useWords} from '../../hooks/useWords';
@@ -10,9 +17,11 @@ import {layout} from '../layout';
 function Dialog({dialog: {Content, props, close, dismissable}}) {
   const {t} = useWords();
   const card = useRef(null);
+  // A number, because on iOS Paper gives `width` and `maxWidth` to different views.
+  const width = Math.min(380, useWindowDimensions().width - 2 * SPACE.md);
   useEffect(() => {
     Keyboard.dismiss();
-    card.current.focus();
+    AccessibilityInfo.sendAccessibilityEvent(card.current, 'focus');
   }, []);
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -20,10 +29,10 @@ function Dialog({dialog: {Content, props, close, dismissable}}) {
         <Modal
           visible
           dismissable={dismissable}
-          onDismiss={() => close()}
+          onDismiss={() => dismissable && close()}
           overlayAccessibilityLabel={t('common.close')}
           style={styles.place}
-          contentContainerStyle={styles.frame}>
+          contentContainerStyle={[styles.frame, {width}]}>
           <View
             ref={card}
             role="dialog"
@@ -63,8 +72,6 @@ export function DialogHost({children}) {
 const styles = StyleSheet.create({
   place: {padding: SPACE.md, alignItems: 'center'},
   frame: {
-    width: '100%',
-    maxWidth: 380,
     maxHeight: '100%',
     flexShrink: 1,
     borderRadius: RADIUS.card,

@@ -13,11 +13,11 @@ import {useRevealScroll} from '../useRevealScroll';
 import {RevealContext} from './useFormField';
 
 /**
- * A form screen. `save(fields)` and `remove()` resolve true once stored; until
+ * A form, to go in a Page. `save(fields)` and `remove()` resolve true once stored; until
  * then the form stays, so a failed write loses nothing. `onSaved` leaves it.
  * `another` is `{label, next}`: a second button that saves and starts afresh.
  */
-export function FormPage({
+export function Form({
   title,
   form,
   initialValues,
@@ -50,7 +50,7 @@ export function FormPage({
   const untouchedRepeat = another?.saved && !formik.dirty;
 
   return (
-    <Page>
+    <>
       <Header
         title={title}
         actions={
@@ -96,9 +96,15 @@ export function FormPage({
           }
         />
       </FootBar>
-    </Page>
+    </>
   );
 }
+
+export const FormPage = props => (
+  <Page>
+    <Form {...props} />
+  </Page>
+);
 
 const styles = StyleSheet.create({
   fields: {padding: SPACE.md, gap: SPACE.md},

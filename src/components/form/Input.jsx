@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useRef} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {useColors, useIsDark} from '../../hooks/useLook';
+import {useTextScale} from '../../services/device/textScale';
 import {RADIUS, SPACE, TARGET} from '../../theme/metrics';
 import {textStyles} from '../Txt';
 
@@ -21,13 +22,31 @@ export function useFieldStyle(invalid) {
  * The one native text field. It is uncontrolled and has no maxLength, because
  * either breaks Chinese, Japanese and Korean composition on iOS.
  */
-export function Input({label, initial = '', invalid, style, ...props}) {
-  const [defaultValue] = useState(initial);
+export function Input({
+  label,
+  initial = '',
+  invalid,
+  onChangeText,
+  style,
+  ...props
+}) {
+  const look = `${useIsDark()} ${useTextScale()}`;
+  const typed = useRef(initial);
+  const start = useRef({text: initial, look});
+  // When its look changes, a phone puts a default that is not empty back in.
+  if (start.current.text !== '' && start.current.look !== look)
+    start.current = {text: typed.current, look};
+
+  function change(text) {
+    typed.current = text;
+    onChangeText(text);
+  }
   return (
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
-      defaultValue={defaultValue}
+      defaultValue={start.current.text}
+      onChangeText={change}
       placeholderTextColor={useColors().muted}
       keyboardAppearance={useIsDark() ? 'dark' : 'light'}
       autoComplete="off"

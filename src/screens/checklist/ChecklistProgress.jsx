@@ -19,8 +19,8 @@ import {useTextScale} from '../../services/device/textScale';
 import {showToast} from '../../services/toast';
 import {SPACE} from '../../theme/metrics';
 
-// Narrower than this, the warnings and "Hide done" each get a line.
-const ONE_LINE_WIDTH = 380;
+// Narrower than this, "Hide done" is an icon, to leave the warnings their room.
+const ROOMY_WIDTH = 380;
 
 const asText = ({t, format}, event, tasks, today) =>
   writeShareText({
@@ -47,8 +47,7 @@ export const ChecklistProgress = memo(function ChecklistProgress({
   const hideDone = useSetting('hideDone');
   const tasks = useSlice(tasksOf(event.id));
   const summary = summarise(tasks, today);
-  const oneLine =
-    useWindowDimensions().width / useTextScale() >= ONE_LINE_WIDTH;
+  const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
 
   const toggleHidden = useLatestCallback(() =>
     commit(changeSettings({hideDone: !hideDone})),
@@ -61,6 +60,11 @@ export const ChecklistProgress = memo(function ChecklistProgress({
       showToast(t('error.share'), {error: true});
     }
   });
+
+  const hiding = {
+    label: t(hideDone ? 'checklist.showDone' : 'checklist.hideDone'),
+    onPress: toggleHidden,
+  };
 
   return (
     <Card style={styles.card}>
@@ -88,8 +92,8 @@ export const ChecklistProgress = memo(function ChecklistProgress({
         )}
       </View>
       {summary.total > 0 && (
-        <View style={oneLine && layout.row}>
-          <View style={[layout.row, styles.warnings, oneLine && layout.fill]}>
+        <View style={layout.row}>
+          <View style={[layout.row, layout.fill, styles.warnings]}>
             <Readiness
               event={event}
               summary={summary}
@@ -97,13 +101,14 @@ export const ChecklistProgress = memo(function ChecklistProgress({
               maxScale={1.3}
             />
           </View>
-          <Button
-            kind="bare"
-            size={13}
-            label={t(hideDone ? 'checklist.showDone' : 'checklist.hideDone')}
-            onPress={toggleHidden}
-            style={styles.hide}
-          />
+          {roomy ? (
+            <Button kind="bare" size={13} {...hiding} />
+          ) : (
+            <IconButton
+              icon={hideDone ? 'eye-outline' : 'eye-off-outline'}
+              {...hiding}
+            />
+          )}
         </View>
       )}
     </Card>
@@ -113,6 +118,5 @@ export const ChecklistProgress = memo(function ChecklistProgress({
 const styles = StyleSheet.create({
   card: {gap: 0, paddingVertical: SPACE.xs, paddingRight: SPACE.xs},
   alone: {padding: SPACE.gutter},
-  warnings: {height: 34, gap: 6},
-  hide: {alignSelf: 'flex-end'},
+  warnings: {gap: 6},
 });

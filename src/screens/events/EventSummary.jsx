@@ -1,25 +1,17 @@
 import {useState} from 'react';
 import {Card} from '../../components/Card';
 import {EventFacts} from '../../components/EventFacts';
-import {Tag} from '../../components/Tag';
 import {Touch} from '../../components/Touch';
 import {Txt} from '../../components/Txt';
 import {useToday} from '../../hooks/useClock';
-import {useWords} from '../../hooks/useWords';
+import {useIsShort} from '../../hooks/useLook';
 
 export function EventSummary({event}) {
-  const {format} = useWords();
+  const short = useIsShort();
   const [expanded, setExpanded] = useState(false);
   return (
     <Card>
-      <EventFacts full event={event} today={useToday()}>
-        {event.feeMinor > 0 && (
-          <Tag
-            icon="cash"
-            label={format.money(event.feeMinor, event.currency)}
-          />
-        )}
-      </EventFacts>
+      <EventFacts full tight={short} event={event} today={useToday()} />
       {event.notes !== '' && (
         <Touch aria-expanded={expanded} onPress={() => setExpanded(!expanded)}>
           <Txt

@@ -10,7 +10,7 @@ import {startSegment} from '../../domain/changes/segments';
 import {countdownText, countdownTone, showTiming} from '../../domain/liveShow';
 import {useSecond} from '../../hooks/useClock';
 import {useCommit} from '../../hooks/useCommit';
-import {useColors} from '../../hooks/useLook';
+import {useColors, useIsShort} from '../../hooks/useLook';
 import {useWords} from '../../hooks/useWords';
 import {RADIUS, SPACE} from '../../theme/metrics';
 import {STAGE_SCALE} from './stage';
@@ -56,7 +56,7 @@ export function Countdown({event, plan, segment, openedAt}) {
   const text = countdownText(seconds);
 
   const [room, setRoom] = useState(Math.min(width, height) - 2 * SPACE.md);
-  const tallest = height < 620 ? 56 : 84;
+  const tallest = useIsShort() ? 56 : 84;
   const size = Math.floor(
     Math.min(
       tallest,

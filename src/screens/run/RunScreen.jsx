@@ -51,7 +51,7 @@ function Stage({event, plan, navigation, params}) {
   if (row) {
     lead = (
       <>
-        <CurrentSegment event={event} row={row} compact={height < 620} />
+        <CurrentSegment event={event} row={row} />
         <Countdown
           event={event}
           plan={plan}

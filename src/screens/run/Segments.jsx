@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {Txt} from '../../components/Txt';
 import {nextRow} from '../../domain/liveShow';
+import {useIsShort} from '../../hooks/useLook';
 import {joinFacts, useWords} from '../../hooks/useWords';
 import {STAGE_SCALE} from './stage';
 
@@ -25,8 +26,9 @@ function titleSize({length}, compact) {
   return compact ? 15 : 20;
 }
 
-export function CurrentSegment({event, row, compact}) {
+export function CurrentSegment({event, row}) {
   const {t} = useWords();
+  const compact = useIsShort();
   const {title} = row.segment;
   return (
     <View>

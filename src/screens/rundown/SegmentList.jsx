@@ -75,7 +75,7 @@ export const SegmentList = memo(function SegmentList({
         renderItem={renderItem}
         onReorder={({from, to}) => commit(moveSegment(rows[from].segment, to))}
         panGesture={pan}
-        initialNumToRender={8}
+        initialNumToRender={5}
         maxToRenderPerBatch={6}
         windowSize={7}
         contentContainerStyle={styles.list}

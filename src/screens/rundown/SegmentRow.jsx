@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {memo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useReorderableDrag} from 'react-native-reorderable-list';
 import {CardRow} from '../../components/Card';
@@ -34,6 +34,11 @@ export const SegmentRow = memo(function SegmentRow({
   const drag = useReorderableDrag();
   const remove = useDeleteSegment();
 
+  // The list ends a drag only when a finger lifts. A tap that is over by the
+  // time it is handled must therefore not start one.
+  const grab = useRef();
+  const takeHold = () => (grab.current = setTimeout(drag, 0));
+
   const moves = [index > 0 && 'up', !last && 'down']
     .filter(Boolean)
     .map(name => ({name, label: t(`rundown.move.${name}`)}));
@@ -45,6 +50,7 @@ export const SegmentRow = memo(function SegmentRow({
     });
 
   async function showOptions() {
+    clearTimeout(grab.current);
     const options = moves.map(({name, label}) => ({
       value: name,
       label,
@@ -124,7 +130,7 @@ export const SegmentRow = memo(function SegmentRow({
       </Touch>
       <Touch
         aria-label={t('common.optionsFor', {title: segment.title})}
-        onPressIn={drag}
+        onPressIn={takeHold}
         onPress={showOptions}
         style={styles.handle}>
         <Glyph name="drag-horizontal-variant" tone="muted" size={24} />

@@ -1,4 +1,4 @@
-import {cachedByIdentity, groupBy, sumOf} from '../../domain/lists';
+import {cachedByIdentity, groupBy, inPieces, sumOf} from '../../domain/lists';
 
 // A tick rewrites one page, so pages are small. Android cannot read a value much
 // over 2 MB, nor name more than 999 keys in a batch, so a restore too big for
@@ -13,12 +13,23 @@ const encoder = new TextEncoder();
  * A record's JSON and its size with the comma after it. Records never change in
  * place, so a tick encodes only the one it replaces.
  */
-export const encoded = cachedByIdentity(record => {
+const encoded = cachedByIdentity(record => {
   const json = JSON.stringify(record);
   return {json, bytes: encoder.encode(json).length + 1};
 });
 
 const bytesOf = records => sumOf(records, record => encoded(record).bytes);
+
+const RECORDS_PER_STEP = 2000;
+
+/** Does the long part of a large write in steps, awaiting `onProgress` after each. */
+export async function encodeAhead(records, onProgress) {
+  const steps = inPieces(records, RECORDS_PER_STEP);
+  for (const [index, step] of steps.entries()) {
+    step.forEach(encoded);
+    await onProgress((index + 1) / (steps.length + 1));
+  }
+}
 
 const pageOf = records => ({
   records,
