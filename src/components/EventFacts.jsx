@@ -28,7 +28,6 @@ export function EventFacts({event, today, full, tight}) {
             accessible={full}
             role="img"
             aria-label={t(`type.${event.type}`)}>
-            {' '}
             <IconDisc
               icon={TYPE_ICONS[event.type]}
               tone="neutral"

@@ -1,4 +1,4 @@
-import {sameItems} from './lists';
+import {inPieces, sameItems} from './lists';
 
 /**
  * Cuts a list into blocks of about `size`. It cuts where `before` was cut and
@@ -7,20 +7,14 @@ import {sameItems} from './lists';
  */
 export function intoBlocks(items, size, before = []) {
   const old = new Map(before.map(block => [block[0], block]));
-  const known = new Set(before.flat());
-  const blocks = [];
-  let added = 0;
+  const runs = [];
   for (const item of items) {
-    const last = blocks[blocks.length - 1];
-    if (!known.has(item)) added += 1;
-    if (last && !old.has(item) && (added < size || last.length < size)) {
-      last.push(item);
-    } else {
-      blocks.push([item]);
-      added = 0;
-    }
+    if (runs.length === 0 || old.has(item)) runs.push([]);
+    runs[runs.length - 1].push(item);
   }
-  return blocks.map(block =>
-    sameItems(block, old.get(block[0])) ? old.get(block[0]) : block,
-  );
+  return runs
+    .flatMap(run => (run.length > 2 * size ? inPieces(run, size) : [run]))
+    .map(block =>
+      sameItems(block, old.get(block[0])) ? old.get(block[0]) : block,
+    );
 }

@@ -206,3 +206,30 @@ for (const [width, height, standard] of [
     expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(48);
   });
 }
+
+test('a date after the event is pointed out, and stays when the event moves', async ({
+  app,
+  page,
+}) => {
+  await checklist(app);
+  await app.button('Due date').click();
+  await app.role('radio', 'Fixed date').click();
+  await app.fill({Date: '2027-03-22'});
+  await app.id('confirm-yes').click();
+  await app.id('quick-add-input').fill('Invoice');
+  await page.keyboard.press('Enter');
+  await expect(app.text('Mon 22 Mar · After the event')).toBeVisible();
+  await app.button('Edit event').click();
+  await app.fill({Date: '2027-03-27'});
+  await app.button('Save').click();
+  await expect(app.text('Mon 22 Mar')).toBeVisible();
+});
+
+test('the first task shows without scrolling on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await checklist(app, [aTask()]);
+  await expect(app.id('task-title')).toBeInViewport({ratio: 1});
+});

@@ -1,4 +1,4 @@
-import {anEvent, aSegment, programme} from '../support/records';
+import {anEvent, aSegment, programme, times} from '../support/records';
 import {at, expect, test} from './app';
 
 async function resume(app, event, segments, now) {
@@ -225,3 +225,51 @@ for (const [width, height] of [
     ).toBeGreaterThanOrEqual(72);
   });
 }
+
+test('the number turns amber in the last minute and red when over', async ({
+  app,
+}) => {
+  await resume(app, {}, programme([10]), at('18:05'));
+  for (const [time, text, colour] of [
+    ['18:08:59', '1:01', 'rgb(30, 43, 79)'],
+    ['18:09:01', '0:59', 'rgb(138, 83, 0)'],
+    ['18:10:01', '-0:01', 'rgb(179, 38, 30)'],
+  ]) {
+    await app.setTime(at(time));
+    await expect(app.id('run-remaining')).toHaveText(text);
+    await expect(app.id('run-remaining')).toHaveCSS('color', colour);
+  }
+});
+
+test('a rehearsal times each segment on its own', async ({app}) => {
+  const eve = time => at(time, '2027-03-18');
+  await resume(app, {}, programme([10, 20]), eve('09:00'));
+  await expect(app.id('run-remaining')).toHaveText('10:00');
+  await app.setTime(eve('09:04'));
+  await expect(app.id('run-remaining')).toHaveText('6:00');
+  await expect(app.id('run-planned')).toHaveText('Remaining 2 d 9 h');
+  await expect(app.id('run-finish')).toHaveCount(0);
+  await app.done();
+  await expect(app.id('run-remaining')).toHaveText('20:00');
+});
+
+test('each script begins at its top, in the remembered size', async ({app}) => {
+  const script = 'A line\n'.repeat(80);
+  await resume(
+    app,
+    {},
+    times(2, () => aSegment({script})),
+    at('18:05'),
+  );
+  await app.button('Text size').click();
+  const top = async () => (await app.id('run-script').boundingBox()).y;
+  const atFirst = await top();
+  await app.id('run-script').hover({position: {x: 20, y: 20}});
+  await app.page.mouse.wheel(0, 600);
+  await expect.poll(top).toBeLessThan(0);
+  await app.done();
+  await expect.poll(top).toBeGreaterThanOrEqual(atFirst);
+  await app.restart();
+  await app.id('run-resume').click();
+  await expect(app.id('run-script')).toHaveCSS('font-size', '28px');
+});

@@ -38,3 +38,9 @@ test('a day names its year only outside the current one', () => {
   expect(english.day('2027-03-20', '2027-01-01')).toMatch(/^Sat,? 20 Mar$/);
   expect(english.day('2027-03-20', '2026-12-31')).toMatch(/20 Mar 2027$/);
 });
+
+test("a chart's month is as short as its language allows", () => {
+  expect(
+    ['en', 'ja', 'ko'].map(code => createFormat(code).monthInitial(11)),
+  ).toEqual(['D', '12', '12']);
+});

@@ -92,3 +92,38 @@ test('random writes leave the phone and its twin with the same records', async (
     {seed: 1, numRuns: 25},
   );
 });
+
+describe('more small pages than one batch can name', () => {
+  const script = 'x'.repeat(20000);
+  const scripted = (eventId, count) =>
+    times(count, () => aSegment({eventId, script}));
+
+  test('a restore takes large pages, and a change then splits one', async () => {
+    const segments = times(12, event => scripted(`e${event}`, 200)).flat();
+    const storage = createPhoneStorage(await storedValues({segments}));
+    expect(Math.max(...bytesOf(storage.values.values()))).toBeGreaterThan(
+      200 * 1024,
+    );
+
+    const ticked = segments.slice(0, 200);
+    ticked[0] = {...ticked[0], done: true, doneAt: 5};
+    await createRepository(storage).set('segments', new Map([['e0', ticked]]));
+    expect(storage.values.get('segments/1').length).toBeLessThan(64 * 1024);
+    expect(asText((await storedTables(storage.values)).segments)).toEqual(
+      asText([...ticked, ...segments.slice(200)]),
+    );
+  });
+
+  test('a table that grew to them is read and replaced whole', async () => {
+    const storage = createPhoneStorage();
+    const growing = createRepository(storage);
+    for (const id of times(12, event => `e${event}`))
+      await growing.set('segments', new Map([[id, scripted(id, 200)]]));
+    expect(storage.values.size).toBeGreaterThan(999);
+
+    const repository = createRepository(storage);
+    expect(await repository.get('segments')).toHaveLength(2400);
+    await repository.multiSet({segments: []}, {replace: true});
+    expect([...storage.values]).toEqual([['segments', '[]']]);
+  });
+});
