@@ -1,6 +1,9 @@
 import {useCallback, useRef} from 'react';
 import {SPACE} from '../theme/metrics';
 
+// Further than this from where it was put, the host has gone elsewhere.
+const SCROLLED_AWAY = 100;
+
 /**
  * Keeps a child of a ScrollView in sight. `reveal` scrolls as little as shows
  * it, and does so again when the keyboard takes room from the view. `onOffset`
@@ -8,7 +11,7 @@ import {SPACE} from '../theme/metrics';
  */
 export function useRevealScroll(onOffset) {
   const scroll = useRef(null);
-  const view = useRef({top: 0, height: 0, target: null});
+  const view = useRef({top: 0, height: 0, target: null, asked: 0});
 
   const reveal = useCallback(target => {
     view.current.target = target;
@@ -23,8 +26,9 @@ export function useRevealScroll(onOffset) {
       y - SPACE.sm,
       Math.max(top, y + height + SPACE.sm - room),
     );
+    view.current.asked = Math.max(0, next);
     if (next !== top)
-      scroll.current.scrollTo({y: Math.max(0, next), animated: false});
+      scroll.current.scrollTo({y: view.current.asked, animated: false});
   }, []);
 
   const scrollProps = {
@@ -33,9 +37,11 @@ export function useRevealScroll(onOffset) {
     keyboardShouldPersistTaps: 'handled',
     onScroll({nativeEvent: {contentOffset}}) {
       view.current.top = contentOffset.y;
+      if (Math.abs(contentOffset.y - view.current.asked) > SCROLLED_AWAY)
+        view.current.target = null;
       onOffset?.(contentOffset.y);
     },
-    onScrollBeginDrag: () => (view.current.target = null),
+
     onLayout({nativeEvent: {layout}}) {
       const {height, target} = view.current;
       view.current.height = layout.height;

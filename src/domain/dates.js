@@ -9,7 +9,7 @@ import {parseISO} from 'date-fns/parseISO';
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+const DAY = 24 * HOUR;
 
 const engineOffset = instant => -new Date(instant).getTimezoneOffset() * MINUTE;
 let offsetAt = engineOffset;

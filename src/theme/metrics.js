@@ -14,7 +14,7 @@ export const TYPE = {
   tag: {fontFamily: SEMIBOLD, size: 12},
 };
 
-export const SPACE = {xs: 4, sm: 8, gutter: 12, md: 16, lg: 24, xl: 32};
+export const SPACE = {xs: 4, sm: 8, gutter: 12, md: 16, lg: 24};
 export const RADIUS = {
   field: 12,
   button: 16,

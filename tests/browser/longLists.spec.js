@@ -43,6 +43,13 @@ test('a task added at either end of a long list is in view', async ({
     await expect(app.text(`New ${priority}`)).toBeInViewport({ratio: 1});
   }
   await expect(task(app, 186)).toBeInViewport();
+
+  await scrollTo(app, task(app, 150), -300);
+  await task(app, 150).getByRole('button').click();
+  await app.option('Edit').click();
+  await app.button('Back').click();
+  await page.waitForTimeout(300);
+  await expect(task(app, 150)).toBeInViewport();
 });
 
 test('a long running order opens at the current segment', async ({app}) => {

@@ -258,17 +258,24 @@ test('each script begins at its top, in the remembered size', async ({app}) => {
   await resume(
     app,
     {},
-    times(2, () => aSegment({script})),
+    times(3, () => aSegment({script})),
     at('18:05'),
   );
   await app.button('Text size').click();
   const top = async () => (await app.id('run-script').boundingBox()).y;
   const atFirst = await top();
-  await app.id('run-script').hover({position: {x: 20, y: 20}});
-  await app.page.mouse.wheel(0, 600);
-  await expect.poll(top).toBeLessThan(0);
-  await app.done();
-  await expect.poll(top).toBeGreaterThanOrEqual(atFirst);
+  async function tickInOrder() {
+    await app.button('Running order').click();
+    await app.id('order-row').nth(1).getByRole('checkbox').click();
+    await app.button('Back').click();
+  }
+  for (const advance of [app.done, tickInOrder]) {
+    await app.id('run-script').hover({position: {x: 20, y: 20}});
+    await app.page.mouse.wheel(0, 600);
+    await expect.poll(top).toBeLessThan(0);
+    await advance();
+    await expect.poll(top).toBeGreaterThanOrEqual(atFirst);
+  }
   await app.restart();
   await app.id('run-resume').click();
   await expect(app.id('run-script')).toHaveCSS('font-size', '28px');

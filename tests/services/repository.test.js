@@ -127,3 +127,10 @@ describe('more small pages than one batch can name', () => {
     expect([...storage.values]).toEqual([['segments', '[]']]);
   });
 });
+
+test('the largest backup of the longest records restores in one batch', async () => {
+  const long = {script: '🎤'.repeat(20000), notes: '🎤'.repeat(5000)};
+  const short = {script: 'x'.repeat(15000), notes: '🎤'.repeat(2500)};
+  const segments = times(2080, index => aSegment(index % 2 ? short : long));
+  expect((await storedValues({segments})).size).toBeLessThan(999);
+});

@@ -1,4 +1,4 @@
-import {memo, useLayoutEffect, useRef} from 'react';
+import {memo, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Tag} from '../../components/Tag';
 import {Txt} from '../../components/Txt';
@@ -15,19 +15,19 @@ export const Script = memo(function Script({
 }) {
   const {t} = useWords();
   const size = useSetting('scriptSize');
-  const scroll = useRef(null);
-  const scrolled = useRef(false);
-  // Each segment's script begins at its top.
-  useLayoutEffect(() => {
-    if (scrolled.current) scroll.current.scrollTo({y: 0, animated: false});
-  }, [id]);
+  // Each script begins at its top: a view that was scrolled is not used again.
+  const view = useRef({id, key: 0, scrolled: false}).current;
+  if (view.id !== id)
+    Object.assign(view, {
+      id,
+      key: view.key + Number(view.scrolled),
+      scrolled: false,
+    });
   return (
     <ScrollView
-      ref={scroll}
-      scrollEventThrottle={16}
-      onScroll={({nativeEvent}) =>
-        (scrolled.current = nativeEvent.contentOffset.y !== 0)
-      }
+      key={view.key}
+      onScroll={() => (view.scrolled = true)}
+      scrollEventThrottle={100}
       tabIndex={0}
       style={[styles.card, {backgroundColor: useColors().card}]}
       contentContainerStyle={styles.content}>

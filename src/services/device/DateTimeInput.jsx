@@ -22,7 +22,6 @@ export function DateTimeInput({
   dark,
   onChange,
   style,
-  testID,
 }) {
   const [open, setOpen] = useState(false);
   const wheelShows = open && value !== '';
@@ -53,7 +52,6 @@ export function DateTimeInput({
       <Pressable
         role="button"
         aria-label={`${label}, ${shown}`}
-        testID={testID}
         onPress={onPress}
         style={({pressed}) => pressed && styles.pressed}>
         <Text style={style}>{shown}</Text>

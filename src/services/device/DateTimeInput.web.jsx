@@ -3,19 +3,10 @@ import {
   unstable_createElement as createElement,
 } from 'react-native';
 
-export const DateTimeInput = ({
-  mode,
-  value,
-  label,
-  dark,
-  onChange,
-  style,
-  testID,
-}) =>
+export const DateTimeInput = ({mode, value, label, dark, onChange, style}) =>
   createElement('input', {
     type: mode,
     value,
-    testID,
     'aria-label': label,
     onChange: event => onChange(event.target.value),
     style: [styles.input, style, {colorScheme: dark ? 'dark' : 'light'}],

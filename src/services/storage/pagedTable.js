@@ -88,7 +88,7 @@ export function createPagedTable(storage, table) {
     return edited;
   }
 
-  function layOut(before, edited, pageBytes) {
+  function layOut(before, edited, large) {
     const entries = {};
     let lastNumber = Math.max(
       0,
@@ -98,7 +98,7 @@ export function createPagedTable(storage, table) {
       const records = edited.get(page);
       if (!records) return [page];
       if (records.length === 0) return [];
-      const packed = packPages(records, groupOf, pageBytes);
+      const packed = packPages(records, groupOf, large);
       const keepsKey = page.key !== table || packed.length === 1;
       return packed.map((piece, index) => {
         const key =
@@ -130,12 +130,12 @@ export function createPagedTable(storage, table) {
   }
 
   /** As planWrite, without reading what is there, which may be broken. */
-  function planReplacement(records, pageBytes) {
+  function planReplacement(records, large) {
     const blank = pageOf(table, []);
     const {entries, pages} = layOut(
       [blank],
       new Map([[blank, records]]),
-      pageBytes,
+      large,
     );
     return {
       entries,

@@ -3,8 +3,8 @@ import {cachedByIdentity, groupBy, inPieces, sumOf} from '../../domain/lists';
 // A tick rewrites one page, so pages are small. Android cannot read a value much
 // over 2 MB, nor name more than 999 keys in a batch, so a restore too big for
 // small pages takes large ones.
-export const PAGE_BYTES = 64 * 1024;
-export const LARGE_PAGE_BYTES = 256 * 1024;
+const PAGE_BYTES = 64 * 1024;
+const LARGE_PAGE_BYTES = 256 * 1024;
 export const BATCH_KEYS = 999;
 
 const encoder = new TextEncoder();
@@ -36,14 +36,15 @@ const pageOf = records => ({
   json: `[${records.map(record => encoded(record).json).join(',')}]`,
 });
 
+// A group too big for a small page flows over into the next one.
+const unitsOf = group =>
+  bytesOf(group) < PAGE_BYTES ? [group] : group.map(record => [record]);
+
 /** Records as one or more `{records, json}` pages, with each group kept together. */
-export function packPages(records, groupOf, pageBytes = PAGE_BYTES) {
-  if (bytesOf(records) < pageBytes) return [pageOf(records)];
-  // New pages are left with room to grow, so that a tick seldom splits one.
-  const fill = (pageBytes * 7) / 8;
-  // A group too big for a small page flows over into the next one.
-  const unitsOf = group =>
-    bytesOf(group) < PAGE_BYTES ? [group] : group.map(record => [record]);
+export function packPages(records, groupOf, large) {
+  if (bytesOf(records) < PAGE_BYTES) return [pageOf(records)];
+  // A small page is left with room to grow, so that a tick seldom splits it.
+  const fill = large ? LARGE_PAGE_BYTES - 1 : (PAGE_BYTES * 7) / 8;
   const pages = [[]];
   let used = 0;
   for (const unit of [...groupBy(records, groupOf).values()].flatMap(unitsOf)) {

@@ -1,7 +1,7 @@
 import {TABLES} from '../../data/tables';
 import {groupBy, inPieces, sumOf} from '../../domain/lists';
 import {createPagedTable} from './pagedTable';
-import {BATCH_KEYS, LARGE_PAGE_BYTES, PAGE_BYTES} from './pages';
+import {BATCH_KEYS} from './pages';
 
 /**
  * The tables and settings on an AsyncStorage 3 store. Calls must not overlap:
@@ -49,16 +49,16 @@ export function createRepository(storage) {
   }
 
   function planReplacements(changes) {
-    const planned = pageBytes =>
+    const planned = ({large}) =>
       Object.entries(changes).map(([name, records]) => ({
         name,
-        ...tables[name].planReplacement(records, pageBytes),
+        ...tables[name].planReplacement(records, large),
       }));
-    const plans = planned(PAGE_BYTES);
+    const plans = planned({large: false});
     // One more key holds the settings.
     return sumOf(plans, plan => Object.keys(plan.entries).length) < BATCH_KEYS
       ? plans
-      : planned(LARGE_PAGE_BYTES);
+      : planned({large: true});
   }
 
   async function removeUnlisted(name, keys) {
