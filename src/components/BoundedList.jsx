@@ -34,6 +34,7 @@ export function BoundedList({
   Row,
   rowProps,
   revealed,
+  revealAtTop,
   header,
   empty,
   style,
@@ -42,7 +43,7 @@ export function BoundedList({
     items,
     revealed,
   );
-  const {reveal, scrollProps} = useRevealScroll(onOffset);
+  const {reveal, scrollProps} = useRevealScroll({onOffset, atTop: revealAtTop});
   const target = useRef(null);
   const present = items.includes(revealed);
   const growing = useRef(false);

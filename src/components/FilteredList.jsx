@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useDeferredValue, useEffect, useMemo, useRef} from 'react';
 import {FlatList} from 'react-native';
 import {useTabListEnd} from './TabPage';
 
@@ -7,9 +7,16 @@ const placeOf = (_item, index) => String(index);
 
 /**
  * A tab's list, for data that a search or filter replaces often. The first
- * `screenful` rows change at once, and those out of sight follow.
+ * `screenful` rows change at once, and those out of sight follow. A new `query`
+ * starts at the top.
  */
-export function FilteredList({data, screenful, style, ...props}) {
+export function FilteredList({data, query, screenful, style, ...props}) {
+  const list = useRef(null);
+  const scrolled = useRef(false);
+  useEffect(() => {
+    if (scrolled.current)
+      list.current.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
   const lagging = useDeferredValue(data);
   const rows = useMemo(
     () =>
@@ -20,6 +27,10 @@ export function FilteredList({data, screenful, style, ...props}) {
   );
   return (
     <FlatList
+      ref={list}
+      onScroll={({nativeEvent}) =>
+        (scrolled.current = nativeEvent.contentOffset.y !== 0)
+      }
       data={rows}
       keyExtractor={placeOf}
       initialNumToRender={screenful}

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useColors} from '../hooks/useLook';
+import {hideToast} from '../services/toast';
 import {RADIUS, SPACE, TARGET} from '../theme/metrics';
 import {layout} from './layout';
 import {Touch} from './Touch';
@@ -11,7 +12,7 @@ function Note({message, action, error}) {
   const colors = useColors();
   const [ground, tone] = error ? ['highGround', 'high'] : ['text', 'page'];
   function act() {
-    Toast.hide();
+    hideToast();
     action.onPress();
   }
   return (

@@ -34,7 +34,7 @@ export function useBlocks(items, revealed) {
   const [measured, setMeasured] = useState(new Map());
   const [reached, setReached] = useState(1);
   const revealedAt = all.findIndex(block => block.includes(revealed));
-  const count = Math.max(reached, revealedAt + 1);
+  const count = Math.max(reached, revealedAt + 2);
 
   // One spare block, so that a row added later draws with the rest.
   useEffect(() => {

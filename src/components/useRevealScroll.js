@@ -6,30 +6,33 @@ const SCROLLED_AWAY = 100;
 
 /**
  * Keeps a child of a ScrollView in sight. `reveal` scrolls as little as shows
- * it, and does so again when the keyboard takes room from the view. `onOffset`
- * is told each new scroll position.
+ * it, or puts it `atTop`, and does so again when the keyboard takes room from
+ * the view. `onOffset` is told each new scroll position.
  */
-export function useRevealScroll(onOffset) {
+export function useRevealScroll({onOffset, atTop} = {}) {
   const scroll = useRef(null);
   const view = useRef({top: 0, height: 0, target: null, asked: 0});
 
-  const reveal = useCallback(target => {
-    view.current.target = target;
-    const {top, height: room} = view.current;
-    if (!target || room === 0) return;
-    const {top: edge, height} = target.getBoundingClientRect();
-    // It is gone, or on a covered screen.
-    if (height === 0) return;
-    const content = scroll.current.getInnerViewRef().getBoundingClientRect();
-    const y = edge - content.top;
-    const next = Math.min(
-      y - SPACE.sm,
-      Math.max(top, y + height + SPACE.sm - room),
-    );
-    view.current.asked = Math.max(0, next);
-    if (next !== top)
-      scroll.current.scrollTo({y: view.current.asked, animated: false});
-  }, []);
+  const reveal = useCallback(
+    target => {
+      view.current.target = target;
+      const {top, height: room} = view.current;
+      if (!target || room === 0) return;
+      const {top: edge, height} = target.getBoundingClientRect();
+      // It is gone, or on a covered screen.
+      if (height === 0) return;
+      const content = scroll.current.getInnerViewRef().getBoundingClientRect();
+      const y = edge - content.top;
+      const next = Math.min(
+        y - SPACE.sm,
+        atTop ? Infinity : Math.max(top, y + height + SPACE.sm - room),
+      );
+      view.current.asked = Math.max(0, next);
+      if (next !== top)
+        scroll.current.scrollTo({y: view.current.asked, animated: false});
+    },
+    [atTop],
+  );
 
   const scrollProps = {
     ref: scroll,

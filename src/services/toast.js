@@ -11,3 +11,7 @@ export function showToast(message, {action, error = false} = {}) {
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast() {
+  Toast.hide();
+}

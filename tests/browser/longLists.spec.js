@@ -64,7 +64,8 @@ test('a long running order opens at the current segment', async ({app}) => {
   );
   await app.id('run-resume').click();
   await app.button('Running order').click();
-  await expect(app.role('checkbox', 'Part 151')).toBeInViewport();
+  for (const part of [150, 151, 155])
+    await expect(app.role('checkbox', `Part ${part}`)).toBeInViewport();
 });
 
 test('a search leaves only its matches, each opening its own event', async ({
@@ -77,7 +78,9 @@ test('a search leaves only its matches, each opening its own event', async ({
     }),
   );
   await app.start({events});
+  await scrollTo(app, app.text('Party 23'), 500);
   await app.field('Search title or venue').fill('gala');
+  await expect(app.text('Gala 0')).toBeInViewport();
   await expect(app.id('event-card')).toHaveText(
     times(8, index => new RegExp(`Gala ${index * 3}\\D`)),
   );

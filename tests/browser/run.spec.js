@@ -1,4 +1,4 @@
-import {anEvent, aSegment, programme, times} from '../support/records';
+import {anEvent, aSegment, aTask, programme, times} from '../support/records';
 import {at, expect, test} from './app';
 
 async function resume(app, event, segments, now) {
@@ -279,4 +279,43 @@ test('each script begins at its top, in the remembered size', async ({app}) => {
   await app.restart();
   await app.id('run-resume').click();
   await expect(app.id('run-script')).toHaveCSS('font-size', '28px');
+});
+
+test('a slip in the running order, mended at once, leaves the timer alone', async ({
+  app,
+}) => {
+  const segments = programme([10, 10]);
+  Object.assign(segments[0], {done: true, doneAt: at('18:12')});
+  segments[1].startedAt = at('18:13');
+  await resume(app, {}, segments, at('18:15'));
+  await app.button('Running order').click();
+  const first = app.role('checkbox', 'Part 1');
+  const stored = async () => (await app.stored()).segments;
+  await first.uncheck();
+  await first.check();
+  await expect.poll(stored).toEqual(segments);
+
+  await first.uncheck();
+  await app.setTime(at('18:20'));
+  await first.check();
+  await expect
+    .poll(stored)
+    .toMatchObject([{doneAt: at('18:20')}, {startedAt: null}]);
+});
+
+test('after a rehearsal is cleared, the show gets its offer to start', async ({
+  app,
+}) => {
+  await app.start(
+    {
+      events: [anEvent()],
+      segments: [aSegment({doneAt: at('15:00')}), aSegment()],
+      tasks: [aTask({title: 'Script', priority: 'high'})],
+    },
+    at('17:58'),
+  );
+  await app.id('run-resume').click();
+  await app.button('Clear ticks').click();
+  await app.id('confirm-yes').click();
+  await expect(app.dialog).toContainText(/Set this event to Ongoing.*Script/);
 });

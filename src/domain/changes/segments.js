@@ -53,6 +53,17 @@ export const tickSegment = ({id, eventId}, now) =>
 export const untickSegment = ({id, eventId}) =>
   change(eventId, segments => untick(segments, id));
 
+/** Takes back an untick, given the segments as they were before it. */
+export const retickSegment = ({id, eventId}, before) =>
+  change(eventId, segments => {
+    const {doneAt} = mustFind(before, id);
+    const ticked = updateById(segments, id, {done: true, doneAt});
+    const left = currentOf(before);
+    return left
+      ? updateById(ticked, left.id, {startedAt: left.startedAt})
+      : ticked;
+  });
+
 export const lastTicked = segments =>
   inOrder(segments).reduce(
     (last, segment) =>

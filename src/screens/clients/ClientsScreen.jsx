@@ -56,6 +56,7 @@ export function ClientsScreen({navigation}) {
       add={{label: t('clients.new'), screen: 'ClientForm'}}>
       <FilteredList
         data={shown}
+        query={query}
         renderItem={renderItem}
         screenful={8}
         style={styles.list}

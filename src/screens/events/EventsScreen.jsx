@@ -80,6 +80,7 @@ export function EventsScreen({navigation}) {
       add={{label: t('events.new'), screen: 'EventForm'}}>
       <FilteredList
         data={shown}
+        query={query}
         screenful={4}
         renderItem={renderItem}
         ListEmptyComponent={empty}

@@ -56,7 +56,8 @@ export function Countdown({event, plan, segment, openedAt}) {
   const text = countdownText(seconds);
 
   const [room, setRoom] = useState(Math.min(width, height) - 2 * SPACE.md);
-  const tallest = useIsShort() ? 56 : 84;
+  const short = useIsShort();
+  const tallest = short ? 56 : 84;
   const size = Math.floor(
     Math.min(
       tallest,
@@ -89,7 +90,7 @@ export function Countdown({event, plan, segment, openedAt}) {
         style={styles.facts}
         contentContainerStyle={layout.wrap}>
         {timingFacts(words, timing, event, segment).map(fact => (
-          <Fact key={fact.testID} {...fact} />
+          <Fact key={fact.testID} bare={short} {...fact} />
         ))}
       </ScrollView>
     </>

@@ -8,31 +8,36 @@ import {layout} from '../../components/layout';
 import {FootBar, Page} from '../../components/Page';
 import {Tag} from '../../components/Tag';
 import {Txt} from '../../components/Txt';
-import {tickSegment, untickSegment} from '../../domain/changes/segments';
 import {timeOf} from '../../domain/dates';
 import {actualStart, currentIndex} from '../../domain/liveShow';
-import {useCommit} from '../../hooks/useCommit';
+import {useColors} from '../../hooks/useLook';
 import {usePlan} from '../../hooks/usePlan';
 import {joinFacts, useWords} from '../../hooks/useWords';
 import {SPACE} from '../../theme/metrics';
 import {useClearTicks} from './useClearTicks';
+import {useSetDone} from './useSetDone';
 import {useStayAwake} from './useStayAwake';
 
 const LinesContext = createContext(null);
 
-const Line = memo(function Line({segment, planned, actual, current, ref}) {
+const Line = memo(function Line({
+  segment,
+  planned,
+  actual,
+  current,
+  setDone,
+  ref,
+}) {
   const {t} = useWords();
-  const commit = useCommit();
-  const setDone = done =>
-    commit(done ? tickSegment(segment, Date.now()) : untickSegment(segment));
+  const borderColor = useColors().line;
   return (
     <View ref={ref} testID="order-row" style={styles.row}>
       <CheckBox
         label={segment.title}
         checked={segment.done}
-        onChange={setDone}
+        onChange={done => setDone(segment, done)}
       />
-      <View style={styles.text}>
+      <View style={[styles.text, {borderColor}]}>
         <Txt type="strong" tone={segment.done ? 'muted' : 'text'}>
           {segment.title}
         </Txt>
@@ -55,8 +60,8 @@ const Line = memo(function Line({segment, planned, actual, current, ref}) {
   );
 });
 
-const Row = ({item, ref}) => (
-  <Line ref={ref} {...useContext(LinesContext).get(item)} />
+const Row = ({item, ...props}) => (
+  <Line {...props} {...useContext(LinesContext).get(item)} />
 );
 
 function linesOf({t, format}, event, plan, now) {
@@ -87,12 +92,11 @@ function linesOf({t, format}, event, plan, now) {
 export function RunOrderScreen({navigation, route: {params}}) {
   const words = useWords();
   const {t} = words;
-  const {event, plan} = usePlan(params.eventId);
+  const {event, segments, plan} = usePlan(params.eventId);
+  const setDone = useSetDone(segments);
   const askToClear = useClearTicks(event.id);
-  const [revealed] = useState(
-    plan.rows[Math.min(currentIndex(plan) + 2, plan.rows.length - 1)]?.segment
-      .id,
-  );
+  // It opens on the segment before the current one.
+  const [revealed] = useState(plan.rows[currentIndex(plan) - 1]?.segment.id);
   const lines = useMemo(
     () => linesOf(words, event, plan, Date.now()),
     [words, event, plan],
@@ -111,7 +115,9 @@ export function RunOrderScreen({navigation, route: {params}}) {
         <BoundedList
           items={[...lines.keys()]}
           Row={Row}
+          rowProps={{setDone}}
           revealed={revealed}
+          revealAtTop
           style={styles.list}
         />
       </LinesContext.Provider>
@@ -139,7 +145,12 @@ export function RunOrderScreen({navigation, route: {params}}) {
 const styles = StyleSheet.create({
   list: {paddingVertical: SPACE.gutter},
   row: {flexDirection: 'row', paddingRight: SPACE.gutter},
-  text: {flex: 1, paddingTop: SPACE.sm},
+  text: {
+    flex: 1,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: 1,
+  },
   // Its height is kept when empty, so that a tick moves no row.
   actual: {height: 26},
 });

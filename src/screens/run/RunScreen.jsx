@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Buttons';
@@ -9,6 +9,7 @@ import {useLeaveGuard} from '../../components/useLeaveGuard';
 import {currentIndex, hasRehearsalMarks} from '../../domain/liveShow';
 import {usePlan} from '../../hooks/usePlan';
 import {useWords} from '../../hooks/useWords';
+import {hideToast} from '../../services/toast';
 import {SPACE} from '../../theme/metrics';
 import {Controls} from './Controls';
 import {Countdown} from './Countdown';
@@ -116,6 +117,8 @@ function Show(props) {
 
 export function RunScreen({navigation, route: {params}}) {
   useStayAwake();
+  // An earlier toast would cover the stage.
+  useEffect(hideToast, []);
   return (
     <Page>
       <Show navigation={navigation} params={params} />

@@ -5,6 +5,7 @@ import {TaskRow} from '../../components/TaskRow';
 import {Txt} from '../../components/Txt';
 import {setStatus} from '../../domain/changes/events';
 import {openHighTasks} from '../../domain/checklist';
+import {hasRehearsalMarks} from '../../domain/liveShow';
 import {tasksOf} from '../../domain/slices';
 import {useToday} from '../../hooks/useClock';
 import {useCommit} from '../../hooks/useCommit';
@@ -29,38 +30,43 @@ function OpenTasks({event, tasks}) {
 
 /**
  * Once, as Run mode opens: offers to set an upcoming event Ongoing, and shows
- * the High tasks still open. A show that is being resumed is not interrupted.
+ * the High tasks still open. A show that is being resumed is not interrupted,
+ * unless it was a rehearsal whose ticks are then cleared.
  */
 export function useStartOffer(event, plan, resumed) {
   const {t} = useWords();
   const commit = useCommit();
   const tasks = useSlice(tasksOf(event.id));
-  const offered = useRef(resumed);
+  const rehearsed = hasRehearsalMarks(plan);
+  const last = useRef({considered: resumed, rehearsed}).current;
 
   useEffect(() => {
-    if (offered.current || !tasks || plan.rows.length === 0) return;
-    offered.current = true;
+    if (last.rehearsed && !rehearsed) last.considered = false;
+    last.rehearsed = rehearsed;
+    if (last.offered || last.considered) return;
+    if (!tasks || plan.rows.length === 0) return;
+    last.considered = true;
     const open = openHighTasks(tasks);
     const extra = open.length > 0 && <OpenTasks event={event} tasks={open} />;
     const begun = plan.rows.some(row => row.segment.done);
+    const offer = question => {
+      last.offered = true;
+      return confirm({icon: 'play', extra, ...question});
+    };
     if (event.status === 'upcoming') {
-      confirm({
-        icon: 'play',
+      offer({
         title: t('run.offerTitle'),
-        extra,
         yes: t('run.offerYes'),
         no: t('run.offerNo'),
       }).then(yes => yes && commit(setStatus(event.id, 'ongoing', Date.now())));
     } else if (event.status === 'ongoing' && extra && !begun) {
-      confirm({
-        icon: 'play',
+      offer({
         title: t('run.beforeStart'),
-        extra,
         yes: t('common.ok'),
         no: null,
       });
     }
-  }, [commit, event, plan, t, tasks]);
+  }, [commit, event, last, plan, rehearsed, t, tasks]);
 }
 
 const styles = StyleSheet.create({heading: {padding: SPACE.sm}});
