@@ -5,6 +5,9 @@ import {useTextScale} from '../../services/device/textScale';
 import {RADIUS, SPACE, TARGET} from '../../theme/metrics';
 import {textStyles} from '../Txt';
 
+// Left to find the direction itself, a browser takes seconds over a long paste.
+export const TAKES_LISTS = {multiline: true, dir: 'ltr'};
+
 export function useFieldStyle(invalid) {
   const colors = useColors();
   return [

@@ -3,7 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Buttons';
 import {EmptyState} from '../../components/EmptyState';
 import {FieldFrame, Problem} from '../../components/form/FieldFrame';
-import {Input} from '../../components/form/Input';
+import {Input, TAKES_LISTS} from '../../components/form/Input';
 import {Header} from '../../components/Header';
 import {FootBar, Page} from '../../components/Page';
 import {useLeaveGuard} from '../../components/useLeaveGuard';
@@ -113,11 +113,11 @@ export function AddTasksScreen({navigation, route: {params}}) {
                 problem={error && problem('pasteTooLong', {max: LIMITS.paste})}>
                 <Input
                   testID="paste-input"
+                  {...TAKES_LISTS}
                   label={t('addMany.paste')}
                   initial={text}
                   invalid={Boolean(error)}
                   onChangeText={setText}
-                  multiline
                   autoFocus={!params.text}
                   style={styles.input}
                 />

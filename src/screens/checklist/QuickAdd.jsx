@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../components/Buttons';
 import {relativeText} from '../../components/dueText';
 import {Problem} from '../../components/form/FieldFrame';
-import {Input} from '../../components/form/Input';
+import {Input, TAKES_LISTS} from '../../components/form/Input';
 import {layout} from '../../components/layout';
 import {priorityOptions} from '../../components/options';
 import {FootBar} from '../../components/Page';
@@ -134,11 +134,11 @@ export const QuickAdd = memo(function QuickAdd({
           key={returned.times}
           ref={input}
           testID="quick-add-input"
+          {...TAKES_LISTS}
           label={t('task.add')}
           placeholder={t('task.add')}
           initial={returned.text}
           invalid={problem !== null}
-          multiline
           submitBehavior="submit"
           enterKeyHint="done"
           onChangeText={onChangeText}
