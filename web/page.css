@@ -27,4 +27,6 @@ body {
 }
 #root {
   display: flex;
+  /* As on a phone, only the text in fields can be selected. */
+  user-select: none;
 }

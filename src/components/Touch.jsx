@@ -1,17 +1,22 @@
+import {useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {TARGET} from '../theme/metrics';
 
 /** Anything that can be tapped: large enough for a thumb, and it shows the press. */
-export function Touch({style, disabled, ...props}) {
+export function Touch({style, disabled, onPressIn, ...props}) {
+  // A style function would also redraw it for focus and hover.
+  const [pressed, setPressed] = useState(false);
+  function pressIn() {
+    setPressed(true);
+    onPressIn?.();
+  }
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({pressed}) => [
-        styles.target,
-        style,
-        (pressed || disabled) && styles.dimmed,
-      ]}
+      onPressIn={pressIn}
+      onPressOut={() => setPressed(false)}
+      style={[styles.target, style, (pressed || disabled) && styles.dimmed]}
       {...props}
     />
   );

@@ -70,7 +70,7 @@ export const QuickAdd = memo(function QuickAdd({
     const id = newId();
     typed.current = '';
     input.current.clear();
-    input.current.focus();
+    if (!input.current.isFocused()) input.current.focus();
     setDue(NO_DUE);
     onAdded(id);
     if (
