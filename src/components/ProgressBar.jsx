@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePaints} from '../hooks/useLook';
 
 // Paper's bar animates for 200 ms after a layout pass; a tick must show at once.
-export function ProgressBar({label, percent, style}) {
+export const ProgressBar = memo(function ProgressBar({label, percent, style}) {
   const {ground} = usePaints();
   return (
     <View
@@ -16,7 +17,7 @@ export function ProgressBar({label, percent, style}) {
       <View style={[styles.bar, ground.action, {width: `${percent}%`}]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: {height: 8, minWidth: 48, borderRadius: 4},

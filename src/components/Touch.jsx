@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {TARGET} from '../theme/metrics';
 
@@ -10,12 +10,14 @@ export function Touch({style, disabled, onPressIn, ...props}) {
     setPressed(true);
     onPressIn?.();
   }
+  // What the press does is drawn first.
+  const pressOut = () => startTransition(() => setPressed(false));
   return (
     <Pressable
       role="button"
       disabled={disabled}
       onPressIn={pressIn}
-      onPressOut={() => setPressed(false)}
+      onPressOut={pressOut}
       style={[styles.target, style, (pressed || disabled) && styles.dimmed]}
       {...props}
     />

@@ -14,7 +14,7 @@ const BLOCK_ROWS = 10;
 const FEW_ROWS = 60;
 const SCROLL_STEP = 200;
 // How far past each edge of the screen rows stay drawn.
-const MARGIN = 600;
+const MARGIN = 450;
 
 /**
  * A list as `{items, height, revealed}` blocks. Each is drawn once, in the

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {Button, IconButton} from '../../components/Buttons';
-import {layout} from '../../components/layout';
 import {setStatus} from '../../domain/changes/events';
 import {
   lastTicked,
@@ -13,18 +12,20 @@ import {isActive} from '../../domain/events';
 import {useCommit} from '../../hooks/useCommit';
 import {useWords} from '../../hooks/useWords';
 import {RADIUS} from '../../theme/metrics';
-import {STAGE_SCALE} from './stage';
+import {STAGE_SCALE, useShow} from './showContext';
 import {useOneTap} from './useOneTap';
 
 const THUMB = 72;
 
 /** Undo and Done. After the last segment, Done's place offers to close the event. */
-export function Controls({event, plan, segment}) {
+export function Controls() {
+  const {event, plan, row} = useShow();
+  const segment = row?.segment;
   const {t} = useWords();
   const navigation = useNavigation();
   const commit = useCommit();
+  const segments = plan.rows.map(each => each.segment);
   const {once, settled} = useOneTap();
-  const last = lastTicked(plan.rows.map(row => row.segment));
 
   async function finish() {
     if (
@@ -37,7 +38,9 @@ export function Controls({event, plan, segment}) {
   const advance = useLatestCallback(
     once(() => (segment ? commit(tickSegment(segment, Date.now())) : finish())),
   );
-  const undo = useLatestCallback(() => commit(untickSegment(last)));
+  const undo = useLatestCallback(() =>
+    commit(untickSegment(lastTicked(segments))),
+  );
   const main = segment
     ? {
         testID: 'run-done',
@@ -51,12 +54,12 @@ export function Controls({event, plan, segment}) {
       };
 
   return (
-    <View style={layout.row}>
+    <>
       <IconButton
         kind="soft"
         icon="undo"
         label={t('common.undo')}
-        disabled={!last}
+        disabled={!segments.some(each => each.done)}
         onPress={undo}
         style={styles.undo}
       />
@@ -67,7 +70,7 @@ export function Controls({event, plan, segment}) {
         maxScale={STAGE_SCALE}
         style={styles.main}
       />
-    </View>
+    </>
   );
 }
 

@@ -10,31 +10,59 @@ import {startSegment} from '../../domain/changes/segments';
 import {countdownText, countdownTone, showTiming} from '../../domain/liveShow';
 import {useSecond} from '../../hooks/useClock';
 import {useCommit} from '../../hooks/useCommit';
-import {useColors, useIsShort} from '../../hooks/useLook';
+import {useIsShort, usePaints} from '../../hooks/useLook';
 import {useWords} from '../../hooks/useWords';
 import {RADIUS, SPACE} from '../../theme/metrics';
-import {STAGE_SCALE} from './stage';
+import {STAGE_SCALE, useShow} from './showContext';
 import {timingFacts} from './timingFacts';
 
 const START_WIDTH = 76;
 // How wide a bold figure is, as a share of its size.
 const FIGURE_WIDTH = 0.62;
 
-const Fact = ({tone, ...fact}) => (
-  <Tag
-    tone={tone}
-    ground={tone ? undefined : 'soft'}
-    maxScale={STAGE_SCALE}
-    {...fact}
-  />
-);
+function useTiming() {
+  const {plan, openedAt} = useShow();
+  return showTiming(plan, useSecond(), openedAt);
+}
 
-const StartsNow = memo(function StartsNow({onPress}) {
+function Remaining({room}) {
+  const {rehearsal, ownLeft, remaining} = useTiming();
+  const seconds = rehearsal ? ownLeft : remaining;
+  const text = countdownText(seconds);
+  const tallest = useIsShort() ? 56 : 84;
+  return (
+    <Txt
+      type="title"
+      role="timer"
+      testID="run-remaining"
+      tone={countdownTone(seconds)}
+      size={Math.floor(Math.min(tallest, room / (text.length * FIGURE_WIDTH)))}
+      maxScale={1}
+      numberOfLines={1}
+      style={[layout.fill, layout.figures, {lineHeight: tallest * 1.1}]}>
+      {text}
+    </Txt>
+  );
+}
+
+function Facts() {
+  const {event, row} = useShow();
+  const bare = useIsShort();
+  return timingFacts(useWords(), useTiming(), event, row.segment).map(fact => (
+    <Tag
+      key={fact.testID}
+      ground={fact.tone ? undefined : 'soft'}
+      bare={bare}
+      maxScale={STAGE_SCALE}
+      {...fact}
+    />
+  ));
+}
+
+const StartButton = memo(function StartButton({onPress}) {
   const {t} = useWords();
   return (
-    <Touch
-      onPress={onPress}
-      style={[styles.start, {backgroundColor: useColors().soft}]}>
+    <Touch onPress={onPress} style={[styles.start, usePaints().ground.soft]}>
       <Glyph name="timer-play-outline" size={20} />
       <Txt type="tag" size={11} maxScale={1} style={layout.centred}>
         {t('run.startsNow')}
@@ -43,28 +71,19 @@ const StartsNow = memo(function StartsNow({onPress}) {
   );
 });
 
-/** The times that change each second. Nothing else on the stage follows the clock. */
-export function Countdown({event, plan, segment, openedAt}) {
-  const words = useWords();
+function StartsNow() {
+  const {row} = useShow();
   const commit = useCommit();
   const start = useLatestCallback(() =>
-    commit(startSegment(segment, Date.now())),
+    commit(startSegment(row.segment, Date.now())),
   );
+  return <StartButton onPress={start} />;
+}
+
+/** The times that change each second. Nothing else on the stage follows the clock. */
+export function Countdown() {
   const {width, height} = useWindowDimensions();
-  const timing = showTiming(plan, useSecond(), openedAt);
-  const seconds = timing.rehearsal ? timing.ownLeft : timing.remaining;
-  const text = countdownText(seconds);
-
   const [room, setRoom] = useState(Math.min(width, height) - 2 * SPACE.md);
-  const short = useIsShort();
-  const tallest = short ? 56 : 84;
-  const size = Math.floor(
-    Math.min(
-      tallest,
-      (room - START_WIDTH - SPACE.sm) / (text.length * FIGURE_WIDTH),
-    ),
-  );
-
   return (
     <>
       <View
@@ -72,26 +91,14 @@ export function Countdown({event, plan, segment, openedAt}) {
         onLayout={({nativeEvent}) =>
           nativeEvent.layout.width > 0 && setRoom(nativeEvent.layout.width)
         }>
-        <Txt
-          type="title"
-          role="timer"
-          testID="run-remaining"
-          tone={countdownTone(seconds)}
-          size={size}
-          maxScale={1}
-          numberOfLines={1}
-          style={[layout.fill, layout.figures, {lineHeight: tallest * 1.1}]}>
-          {text}
-        </Txt>
-        <StartsNow onPress={start} />
+        <Remaining room={room - START_WIDTH - SPACE.sm} />
+        <StartsNow />
       </View>
       <ScrollView
         tabIndex={0}
         style={styles.facts}
         contentContainerStyle={layout.wrap}>
-        {timingFacts(words, timing, event, segment).map(fact => (
-          <Fact key={fact.testID} bare={short} {...fact} />
-        ))}
+        <Facts />
       </ScrollView>
     </>
   );

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/Buttons';
 import {layout} from '../../components/layout';
@@ -12,7 +11,7 @@ import {useSecond} from '../../hooks/useClock';
 import {useCommit} from '../../hooks/useCommit';
 import {useSetting} from '../../hooks/useData';
 import {useWords} from '../../hooks/useWords';
-import {STAGE_SCALE} from './stage';
+import {STAGE_SCALE, useShow} from './showContext';
 
 function LiveClock() {
   const {format, language} = useWords();
@@ -29,7 +28,7 @@ function LiveClock() {
   );
 }
 
-const Tools = memo(function Tools({eventId}) {
+function Tools({eventId}) {
   const {t} = useWords();
   const navigation = useNavigation();
   const commit = useCommit();
@@ -58,28 +57,35 @@ const Tools = memo(function Tools({eventId}) {
       />
     </View>
   );
-});
+}
 
-export function RunBar({event, plan: {rows}}) {
+function Progress() {
   const {t} = useWords();
+  const {rows} = useShow().plan;
   const done = rows.filter(row => row.segment.done).length;
   return (
-    <View>
-      <Tools eventId={event.id} />
-      <View style={layout.row}>
-        <ProgressBar
-          label={t('run.progress')}
-          percent={percentDone(done, rows.length) ?? 0}
-          style={layout.fill}
-        />
-        <Txt
-          type="small"
-          tone="muted"
-          testID="run-progress"
-          maxScale={STAGE_SCALE}>{`${done}/${rows.length}`}</Txt>
-      </View>
-    </View>
+    <>
+      <ProgressBar
+        label={t('run.progress')}
+        percent={percentDone(done, rows.length) ?? 0}
+        style={layout.fill}
+      />
+      <Txt
+        type="small"
+        tone="muted"
+        testID="run-progress"
+        maxScale={STAGE_SCALE}>{`${done}/${rows.length}`}</Txt>
+    </>
   );
 }
+
+export const RunBar = ({eventId}) => (
+  <View>
+    <Tools eventId={eventId} />
+    <View style={layout.row}>
+      <Progress />
+    </View>
+  </View>
+);
 
 const styles = StyleSheet.create({tools: {gap: 6, marginBottom: 6}});

@@ -3,34 +3,20 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Tag} from '../../components/Tag';
 import {Txt} from '../../components/Txt';
 import {useSetting} from '../../hooks/useData';
-import {useColors} from '../../hooks/useLook';
+import {usePaints} from '../../hooks/useLook';
 import {useWords} from '../../hooks/useWords';
 import {RADIUS, SPACE} from '../../theme/metrics';
+import {useShow} from './showContext';
 
 // The line above the title has room for a name; a longer entry is repeated here.
 const CUE_LENGTH = 20;
 
-export const Script = memo(function Script({
-  segment: {id, script, notes, person},
-}) {
+function Words() {
   const {t} = useWords();
   const size = useSetting('scriptSize');
-  // Each script begins at its top: a view that was scrolled is not used again.
-  const view = useRef({id, key: 0, scrolled: false}).current;
-  if (view.id !== id)
-    Object.assign(view, {
-      id,
-      key: view.key + Number(view.scrolled),
-      scrolled: false,
-    });
+  const {script, notes, person} = useShow().row.segment;
   return (
-    <ScrollView
-      key={view.key}
-      onScroll={() => (view.scrolled = true)}
-      scrollEventThrottle={100}
-      tabIndex={0}
-      style={[styles.card, {backgroundColor: useColors().card}]}
-      contentContainerStyle={styles.content}>
+    <>
       {person.length > CUE_LENGTH && (
         <Tag icon="account-outline" label={person} />
       )}
@@ -51,9 +37,33 @@ export const Script = memo(function Script({
       {script === '' && notes === '' && (
         <Txt tone="muted">{t('run.noScript')}</Txt>
       )}
-    </ScrollView>
+    </>
   );
-});
+}
+
+const Sheet = memo(({view}) => (
+  <ScrollView
+    onScroll={() => (view.scrolled = true)}
+    scrollEventThrottle={100}
+    tabIndex={0}
+    style={[styles.card, usePaints().ground.card]}
+    contentContainerStyle={styles.content}>
+    <Words />
+  </ScrollView>
+));
+
+/** Each script begins at its top: a sheet that was scrolled is not used again. */
+export function Script() {
+  const {id} = useShow().row.segment;
+  const view = useRef({id, key: 0, scrolled: false}).current;
+  if (view.id !== id)
+    Object.assign(view, {
+      id,
+      key: view.key + Number(view.scrolled),
+      scrolled: false,
+    });
+  return <Sheet key={view.key} view={view} />;
+}
 
 const styles = StyleSheet.create({
   card: {flex: 1, borderRadius: RADIUS.card},

@@ -3,7 +3,7 @@ import {Txt} from '../../components/Txt';
 import {nextRow} from '../../domain/liveShow';
 import {useIsShort} from '../../hooks/useLook';
 import {joinFacts, useWords} from '../../hooks/useWords';
-import {STAGE_SCALE} from './stage';
+import {STAGE_SCALE, useShow} from './showContext';
 
 function Cue({lead, event, row: {segment, start}}) {
   const {t, format} = useWords();
@@ -26,7 +26,8 @@ function titleSize({length}, compact) {
   return compact ? 15 : 20;
 }
 
-export function CurrentSegment({event, row}) {
+export function CurrentSegment() {
+  const {event, row} = useShow();
   const {t} = useWords();
   const compact = useIsShort();
   const {title} = row.segment;
@@ -47,7 +48,8 @@ export function CurrentSegment({event, row}) {
   );
 }
 
-export function NextSegment({event, plan}) {
+export function NextSegment() {
+  const {event, plan} = useShow();
   const {t} = useWords();
   const row = nextRow(plan);
   return (

@@ -5,8 +5,10 @@ import {EmptyState} from '../../components/EmptyState';
 import {Figure} from '../../components/Figure';
 import {showSummary} from '../../domain/liveShow';
 import {durationText, useWords} from '../../hooks/useWords';
+import {useShow} from './showContext';
 
-export function ShowEnd({plan, openedAt, onClear}) {
+export function ShowEnd({onClear}) {
+  const {plan, openedAt} = useShow();
   const {t} = useWords();
   const {plannedMin, actualMin, estimated} = showSummary(plan, openedAt);
   const actual =
