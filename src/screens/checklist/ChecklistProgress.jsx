@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import {Button, IconButton} from '../../components/Buttons';
 import {Card} from '../../components/Card';
 import {layout} from '../../components/layout';
@@ -12,7 +11,7 @@ import {groupTasks, summarise} from '../../domain/checklist';
 import {writeShareText} from '../../domain/paste/writeShareText';
 import {tasksOf} from '../../domain/slices';
 import {useCommit} from '../../hooks/useCommit';
-import {useSetting, useSlice} from '../../hooks/useData';
+import {usePicked, useSetting, useSlice, useStore} from '../../hooks/useData';
 import {joinFacts, useWords} from '../../hooks/useWords';
 import {shareText} from '../../services/device/shareText';
 import {useTextScale} from '../../services/device/textScale';
@@ -36,79 +35,94 @@ const asText = ({t, format}, event, tasks, today) =>
     })),
   });
 
-/** Nothing here wraps or folds, so that a tick never moves the rows beneath. */
-export const ChecklistProgress = memo(function ChecklistProgress({
-  event,
-  today,
-}) {
-  const words = useWords();
-  const {t, format} = words;
-  const commit = useCommit();
-  const hideDone = useSetting('hideDone');
-  const tasks = useSlice(tasksOf(event.id));
-  const summary = summarise(tasks, today);
-  const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
+const useSummary = (event, today) =>
+  summarise(useSlice(tasksOf(event.id)), today);
 
-  const toggleHidden = useLatestCallback(() =>
-    commit(changeSettings({hideDone: !hideDone})),
-  );
-  const share = useLatestCallback(async () => {
+function Share({event, today}) {
+  const words = useWords();
+  const {t} = words;
+  const store = useStore();
+  async function share() {
+    const text = asText(words, event, store.get(tasksOf(event.id)), today);
     try {
-      if ((await shareText(asText(words, event, tasks, today))) === 'copied')
+      if ((await shareText(text)) === 'copied')
         showToast(t('checklist.copied'));
     } catch {
       showToast(t('error.share'), {error: true});
     }
-  });
+  }
+  return (
+    <IconButton
+      icon="share-variant-outline"
+      label={t('checklist.share')}
+      onPress={share}
+    />
+  );
+}
 
-  const hiding = {
+function HideDone() {
+  const {t} = useWords();
+  const commit = useCommit();
+  const hideDone = useSetting('hideDone');
+  const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
+  const control = {
     label: t(hideDone ? 'checklist.showDone' : 'checklist.hideDone'),
-    onPress: toggleHidden,
+    onPress: () => commit(changeSettings({hideDone: !hideDone})),
   };
+  return roomy ? (
+    <Button kind="bare" size={13} {...control} />
+  ) : (
+    <IconButton
+      icon={hideDone ? 'eye-outline' : 'eye-off-outline'}
+      {...control}
+    />
+  );
+}
 
+function Figures({event, today}) {
+  const {t, format} = useWords();
+  const {done, total, percent} = useSummary(event, today);
+  return (
+    <>
+      <Txt type="title" testID="checklist-percent" maxScale={1.3}>
+        {percent === null ? '—' : format.percent(percent)}
+      </Txt>
+      <ProgressBar
+        label={t('checklist.progress')}
+        percent={percent ?? 0}
+        style={layout.fill}
+      />
+      <Txt type="strong" maxScale={1.3} style={total === 0 && styles.alone}>
+        {`${done}/${total}`}
+      </Txt>
+    </>
+  );
+}
+
+const Warnings = ({event, today}) => (
+  <Readiness
+    event={event}
+    summary={useSummary(event, today)}
+    lines={1}
+    maxScale={1.3}
+  />
+);
+
+/** Nothing here wraps or folds, so that a tick never moves the rows beneath. */
+export const ChecklistProgress = memo(function ChecklistProgress(props) {
+  const hasTasks = usePicked(get => get(tasksOf(props.event.id)).length > 0);
   return (
     <Card style={styles.card}>
       <View style={layout.row}>
-        <Txt type="title" testID="checklist-percent" maxScale={1.3}>
-          {summary.percent === null ? '—' : format.percent(summary.percent)}
-        </Txt>
-        <ProgressBar
-          label={t('checklist.progress')}
-          percent={summary.percent ?? 0}
-          style={layout.fill}
-        />
-        <Txt
-          type="strong"
-          maxScale={1.3}
-          style={summary.total === 0 && styles.alone}>
-          {`${summary.done}/${summary.total}`}
-        </Txt>
-        {summary.total > 0 && (
-          <IconButton
-            icon="share-variant-outline"
-            label={t('checklist.share')}
-            onPress={share}
-          />
-        )}
+        <Figures {...props} />
+        {hasTasks && <Share {...props} />}
       </View>
-      {summary.total > 0 && (
+      {hasTasks && (
         <View style={layout.row}>
           <View style={[layout.row, layout.fill, styles.warnings]}>
-            <Readiness
-              event={event}
-              summary={summary}
-              lines={1}
-              maxScale={1.3}
-            />
+            <Warnings {...props} />
           </View>
-          {roomy ? (
-            <Button kind="bare" size={13} {...hiding} />
-          ) : (
-            <IconButton
-              icon={hideDone ? 'eye-outline' : 'eye-off-outline'}
-              {...hiding}
-            />
-          )}
+          <HideDone />
         </View>
       )}
     </Card>
