@@ -160,8 +160,11 @@ export function createPagedTable(storage, table) {
       return fallback();
     };
     const unlisted = async () => (await storedPageKeys()).map(key => ({key}));
+    const pages = await readList().catch(orElse(unlisted));
+    // All at once is quick. If that fails, each page is tried on its own.
+    await fill(pages).catch(() => {});
     const parts = [];
-    for (const page of await readList().catch(orElse(unlisted))) {
+    for (const page of pages) {
       parts.push(
         await fill([page]).then(
           () => page.records,
