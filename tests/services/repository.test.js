@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {encodeAhead} from '../../src/services/storage/pages';
 import {createRepository} from '../../src/services/storage/repository';
 import {createMemoryRepository} from '../support/memoryRepository';
 import {createPhoneStorage, recordWrites} from '../support/phoneStorage';
@@ -133,4 +134,13 @@ test('the largest backup of the longest records restores in one batch', async ()
   const short = {script: 'x'.repeat(15000), notes: '🎤'.repeat(2500)};
   const segments = times(2080, index => aSegment(index % 2 ? short : long));
   expect((await storedValues({segments})).size).toBeLessThan(999);
+});
+
+test('a long restore reports progress that rises and stops short of done', async () => {
+  const shares = [];
+  await encodeAhead(
+    times(5000, () => aTask()),
+    share => shares.push(share),
+  );
+  expect(shares).toEqual([0.25, 0.5, 0.75]);
 });
