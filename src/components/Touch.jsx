@@ -16,6 +16,8 @@ export function Touch({style, disabled, onPressIn, ...props}) {
     <Pressable
       role="button"
       disabled={disabled}
+      // A browser would wait, and so show a quick press only as it ends.
+      delayPressIn={0}
       onPressIn={pressIn}
       onPressOut={pressOut}
       style={[styles.target, style, (pressed || disabled) && styles.dimmed]}
