@@ -30,3 +30,7 @@ body {
   /* As on a phone, only the text in fields can be selected. */
   user-select: none;
 }
+/* A phone does not adjust a list's scroll when its rows change. */
+* {
+  overflow-anchor: none;
+}

@@ -1,17 +1,17 @@
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {SPACE} from '../theme/metrics';
 import {Glyph} from './Glyph';
 import {layout} from './layout';
 import {Txt} from './Txt';
 
 export function IconDisc({icon, tone = 'low', size = 64}) {
-  const backgroundColor = useColors()[`${tone}Ground`];
   return (
     <View
       style={[
         styles.disc,
-        {width: size, height: size, borderRadius: size / 2, backgroundColor},
+        usePaints().ground[`${tone}Ground`],
+        {width: size, height: size, borderRadius: size / 2},
       ]}>
       <Glyph name={icon} tone={tone} size={size * 0.55} />
     </View>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {useWords} from '../hooks/useWords';
 import {RADIUS, SPACE, TARGET} from '../theme/metrics';
 import {IconButton} from './Buttons';
@@ -41,7 +41,8 @@ export function Header({title, large, square, actions, children}) {
       style={[
         styles.header,
         !square && styles.rounded,
-        {backgroundColor: useColors().header, paddingTop},
+        usePaints().ground.header,
+        {paddingTop},
       ]}>
       <Glyph tone="headerPattern" style={styles.pattern}>
         {PATTERN}
@@ -78,13 +79,7 @@ export function Header({title, large, square, actions, children}) {
 export function HeaderCard({children}) {
   return (
     <View>
-      <View
-        style={[
-          styles.foot,
-          styles.rounded,
-          {backgroundColor: useColors().header},
-        ]}
-      />
+      <View style={[styles.foot, styles.rounded, usePaints().ground.header]} />
       {children}
     </View>
   );

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {hideToast} from '../services/toast';
 import {RADIUS, SPACE, TARGET} from '../theme/metrics';
 import {layout} from './layout';
@@ -9,7 +9,7 @@ import {Touch} from './Touch';
 import {Txt} from './Txt';
 
 function Note({message, action, error}) {
-  const colors = useColors();
+  const paints = usePaints();
   const [ground, tone] = error ? ['highGround', 'high'] : ['text', 'page'];
   function act() {
     hideToast();
@@ -19,11 +19,7 @@ function Note({message, action, error}) {
     <View
       role="status"
       pointerEvents="box-none"
-      style={[
-        layout.row,
-        styles.note,
-        {backgroundColor: colors[ground], boxShadow: colors.softShadow},
-      ]}>
+      style={[layout.row, styles.note, paints.ground[ground], paints.raised]}>
       <View pointerEvents="none" style={layout.fill}>
         <Txt
           size={15}

@@ -9,7 +9,6 @@ export const layout = StyleSheet.create({
   wrap: {flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 6},
   spread: {justifyContent: 'space-between'},
   stack: {gap: SPACE.gutter},
-
   centred: {textAlign: 'center'},
   figures: {fontVariant: ['tabular-nums']},
   struck: {textDecorationLine: 'line-through'},

@@ -44,7 +44,6 @@ export function useRevealScroll({onOffset, atTop} = {}) {
         view.current.target = null;
       onOffset?.(contentOffset.y);
     },
-
     onLayout({nativeEvent: {layout}}) {
       const {height, target} = view.current;
       view.current.height = layout.height;

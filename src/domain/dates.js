@@ -1,10 +1,6 @@
 // A day is "YYYY-MM-DD" and a time is "HH:mm", both local and without a zone.
 // An instant is milliseconds since the epoch.
-import {addDays} from 'date-fns/addDays';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {isExists} from 'date-fns/isExists';
-import {lightFormat} from 'date-fns/lightFormat';
-import {parseISO} from 'date-fns/parseISO';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -37,10 +33,11 @@ export function instantAt(day, time) {
 /** A value that changes when the device moves to a zone with other times. */
 export const zoneMark = now => `${offsetAt(now)} ${offsetAt(now + 182 * DAY)}`;
 
+// A bare day parses as UTC, where every day is as long as the next.
 export const shiftDay = (day, days) =>
-  lightFormat(addDays(parseISO(day), days), 'yyyy-MM-dd');
+  new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
 export const daysBetween = (from, to) =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  (Date.parse(to) - Date.parse(from)) / DAY;
 export const wholeSecond = instant => Math.floor(instant / SECOND) * SECOND;
 
 // Adding zero turns -0 into 0.

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Glyph} from '../components/Glyph';
 import {Touch} from '../components/Touch';
 import {Txt} from '../components/Txt';
-import {useColors} from '../hooks/useLook';
+import {useColors, usePaints} from '../hooks/useLook';
 import {useWords} from '../hooks/useWords';
 import {RADIUS, SPACE} from '../theme/metrics';
 
@@ -15,7 +15,8 @@ const ICONS = {
 
 export function PillTabBar({state, navigation, insets}) {
   const {t} = useWords();
-  const colors = useColors();
+  const {ground, raised} = usePaints();
+  const borderColor = useColors().line;
   const place = {
     left: insets.left + 20,
     right: insets.right + 20,
@@ -24,15 +25,7 @@ export function PillTabBar({state, navigation, insets}) {
   return (
     <View
       role="tablist"
-      style={[
-        styles.bar,
-        place,
-        {
-          backgroundColor: colors.card,
-          borderColor: colors.line,
-          boxShadow: colors.softShadow,
-        },
-      ]}>
+      style={[styles.bar, place, ground.card, raised, {borderColor}]}>
       {state.routes.map(({name}, index) => {
         const active = index === state.index;
         const tone = active ? 'onAction' : 'text';
@@ -43,7 +36,7 @@ export function PillTabBar({state, navigation, insets}) {
             aria-selected={active}
             testID={`tab-${name}`}
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, active && {backgroundColor: colors.action}]}>
+            style={[styles.tab, active && ground.action]}>
             <Glyph name={ICONS[name]} tone={tone} />
             <Txt type="tag" tone={tone} maxScale={1} numberOfLines={1}>
               {t(`tab.${name}`)}

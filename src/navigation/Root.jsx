@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Boundary} from '../components/Boundary';
 import {layout} from '../components/layout';
 import {useStore} from '../hooks/useData';
-import {useColors} from '../hooks/useLook';
+import {usePaints} from '../hooks/useLook';
 import {useOpenedStore} from '../hooks/useOpenedStore';
 import {Routes} from './Routes';
 import {recoveryScreen} from './screens';
@@ -15,9 +15,8 @@ const Crashed = ({retry}) => <Recovery trouble="crashed" retry={retry} />;
 export function Root() {
   const store = useStore();
   const {status, openings} = useOpenedStore();
-  const backgroundColor = useColors().header;
-  if (status === 'closed')
-    return <View style={[layout.fill, {backgroundColor}]} />;
+  const {ground} = usePaints();
+  if (status === 'closed') return <View style={[layout.fill, ground.header]} />;
   if (status !== 'ready')
     return (
       <Recovery

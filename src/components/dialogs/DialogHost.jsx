@@ -8,7 +8,7 @@ import {
   View,
 } from 'react-native';
 import {Modal} from 'react-native-paper';
-import {useColors} from '../../hooks/useLook';
+import {usePaints} from '../../hooks/useLook';
 import {useWords} from '../../hooks/useWords';
 import {currentDialog, watchDialog} from '../../services/dialogs';
 import {RADIUS, SPACE} from '../../theme/metrics';
@@ -39,7 +39,7 @@ function Dialog({dialog: {Content, props, close, dismissable}}) {
             aria-modal
             aria-label={props.title}
             tabIndex={-1}
-            style={[styles.card, {backgroundColor: useColors().card}]}>
+            style={[styles.card, usePaints().ground.card]}>
             <Content {...props} close={close} />
           </View>
         </Modal>

@@ -22,7 +22,7 @@ import {useTaskOptions} from './useTaskOptions';
 const GROUP = 'group:';
 const TASK = 'task:';
 
-function GroupHeading({eventId, priority}) {
+function GroupCount({eventId, priority}) {
   const count = usePicked(get => {
     const tasks = get(tasksOf(eventId)).filter(
       task => task.priority === priority,
@@ -30,14 +30,20 @@ function GroupHeading({eventId, priority}) {
     return `${tasks.filter(task => task.done).length}/${tasks.length}`;
   });
   return (
+    <Txt type="small" tone="muted">
+      {count}
+    </Txt>
+  );
+}
+
+function GroupHeading({eventId, priority}) {
+  return (
     <View
       accessible
       role="heading"
       style={[layout.row, layout.spread, styles.heading]}>
       <PriorityTag priority={priority} />
-      <Txt type="small" tone="muted">
-        {count}
-      </Txt>
+      <GroupCount eventId={eventId} priority={priority} />
     </View>
   );
 }

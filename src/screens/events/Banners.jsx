@@ -12,7 +12,7 @@ import {tasksOf} from '../../domain/slices';
 import {useActiveEvents} from '../../hooks/useActiveEvents';
 import {useMinute, useToday} from '../../hooks/useClock';
 import {useEvents, usePicked} from '../../hooks/useData';
-import {useColors} from '../../hooks/useLook';
+import {usePaints} from '../../hooks/useLook';
 import {usePlan} from '../../hooks/usePlan';
 import {joinFacts, useWords} from '../../hooks/useWords';
 import {SPACE} from '../../theme/metrics';
@@ -20,7 +20,7 @@ import {SPACE} from '../../theme/metrics';
 function Resume({eventId}) {
   const {t} = useWords();
   const navigation = useNavigation();
-  const backgroundColor = useColors().action;
+  const {ground} = usePaints();
   const {event, plan} = usePlan(eventId);
   const now = useMinute();
   if (!plan || !isUnderWay(event, plan, now)) return null;
@@ -28,7 +28,7 @@ function Resume({eventId}) {
     <Card
       testID="run-resume"
       onPress={() => navigation.navigate('Run', {eventId, resumed: true})}
-      style={[layout.row, styles.banner, {backgroundColor}]}>
+      style={[layout.row, styles.banner, ground.action]}>
       <Glyph name="play-circle" tone="onAction" size={32} />
       <View style={layout.fill}>
         <Txt type="heading" tone="onAction">

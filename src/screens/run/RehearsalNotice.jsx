@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, IconButton} from '../../components/Buttons';
 import {layout} from '../../components/layout';
 import {Txt} from '../../components/Txt';
-import {useColors} from '../../hooks/useLook';
+import {usePaints} from '../../hooks/useLook';
 import {useWords} from '../../hooks/useWords';
 import {RADIUS, SPACE} from '../../theme/metrics';
 
@@ -10,12 +10,7 @@ import {RADIUS, SPACE} from '../../theme/metrics';
 export function RehearsalNotice({onClear, onKeep}) {
   const {t} = useWords();
   return (
-    <View
-      style={[
-        layout.row,
-        styles.notice,
-        {backgroundColor: useColors().mediumGround},
-      ]}>
+    <View style={[layout.row, styles.notice, usePaints().ground.mediumGround]}>
       <Txt type="tag" tone="medium" maxScale={1} style={layout.fill}>
         {t('run.leftOver')}
       </Txt>

@@ -1,7 +1,10 @@
-import {memo, useRef} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {memo, useDeferredValue, useMemo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Tag} from '../../components/Tag';
 import {Txt} from '../../components/Txt';
+import {nextRow} from '../../domain/liveShow';
+import {withoutId} from '../../domain/lists';
+import {inOrder} from '../../domain/schedule';
 import {useSetting} from '../../hooks/useData';
 import {usePaints} from '../../hooks/useLook';
 import {useWords} from '../../hooks/useWords';
@@ -11,12 +14,14 @@ import {useShow} from './showContext';
 // The line above the title has room for a name; a longer entry is repeated here.
 const CUE_LENGTH = 20;
 
-function Words() {
+const Sheet = memo(function Sheet({script, notes, person}) {
   const {t} = useWords();
   const size = useSetting('scriptSize');
-  const {script, notes, person} = useShow().row.segment;
   return (
-    <>
+    <ScrollView
+      tabIndex={0}
+      style={[styles.card, usePaints().ground.card]}
+      contentContainerStyle={styles.content}>
       {person.length > CUE_LENGTH && (
         <Tag icon="account-outline" label={person} />
       )}
@@ -37,35 +42,48 @@ function Words() {
       {script === '' && notes === '' && (
         <Txt tone="muted">{t('run.noScript')}</Txt>
       )}
-    </>
+    </ScrollView>
+  );
+});
+
+function Sheets() {
+  const {plan, row} = useShow();
+  const current = row.segment;
+  const next = nextRow(plan)?.segment;
+  const ready = useDeferredValue(
+    useMemo(
+      () => (next?.script ? [current, next] : [current]),
+      [current, next],
+    ),
+    [],
+  );
+  return inOrder([...withoutId(ready, current.id), current]).map(
+    ({id, script, notes, person}) => (
+      <View
+        key={id}
+        collapsable={false}
+        aria-hidden={id !== current.id}
+        style={[StyleSheet.absoluteFill, id !== current.id && styles.unseen]}>
+        <Sheet script={script} notes={notes} person={person} />
+      </View>
+    ),
   );
 }
 
-const Sheet = memo(({view}) => (
-  <ScrollView
-    onScroll={() => (view.scrolled = true)}
-    scrollEventThrottle={100}
-    tabIndex={0}
-    style={[styles.card, usePaints().ground.card]}
-    contentContainerStyle={styles.content}>
-    <Words />
-  </ScrollView>
-));
-
-/** Each script begins at its top: a sheet that was scrolled is not used again. */
-export function Script() {
-  const {id} = useShow().row.segment;
-  const view = useRef({id, key: 0, scrolled: false}).current;
-  if (view.id !== id)
-    Object.assign(view, {
-      id,
-      key: view.key + Number(view.scrolled),
-      scrolled: false,
-    });
-  return <Sheet key={view.key} view={view} />;
-}
+/**
+ * The current script. The next one is laid out unseen beforehand, so that Done
+ * takes no longer for a long script than for a short one.
+ */
+export const Script = () => (
+  <View style={styles.sheets}>
+    <Sheets />
+  </View>
+);
 
 const styles = StyleSheet.create({
+  sheets: {flex: 1},
+  // Phones hide it by its opacity, browsers by its visibility.
+  unseen: {opacity: 0, pointerEvents: 'none', visibility: 'hidden'},
   card: {flex: 1, borderRadius: RADIUS.card},
   content: {
     paddingHorizontal: SPACE.md,
