@@ -14,7 +14,7 @@ const Block = memo(
       {height === undefined &&
         items.map(item => (
           <Row
-            key={item}
+            key={JSON.stringify(item)}
             item={item}
             ref={item === revealed ? target : undefined}
             {...shared}
@@ -25,8 +25,8 @@ const Block = memo(
 );
 
 /**
- * A virtual list of at most a few hundred rows of any height, each given by its
- * key. Unlike FlatList it knows every height, so it can bring any row
+ * A virtual list of at most a few hundred rows of any height, each given by a
+ * constant. Unlike FlatList it knows every height, so it can bring any row
  * (`revealed`) into view at once. `Row` hands its `ref` to its outer View.
  */
 export function BoundedList({
@@ -73,7 +73,7 @@ export function BoundedList({
         <CardRow first last style={styles.card}>
           {blocks.map(block => (
             <Block
-              key={block.items[0]}
+              key={JSON.stringify(block.items[0])}
               {...block}
               onHeight={onHeight}
               Row={Row}

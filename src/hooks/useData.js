@@ -1,4 +1,10 @@
-import {useContext, useEffect, useMemo, useSyncExternalStore} from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import {useSyncExternalStoreWithSelector} from 'use-sync-external-store/with-selector';
 import {StoreContext} from '../context/StoreContext';
 import {findById, sameItems} from '../domain/lists';
@@ -26,7 +32,7 @@ export function usePickedList(pick) {
     store.subscribe,
     store.getRevision,
     null,
-    () => pick(store.get),
+    useCallback(() => pick(store.get), [pick, store]),
     sameItems,
   );
 }

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BoundedList} from '../../components/BoundedList';
 import {Button} from '../../components/Buttons';
@@ -7,6 +7,7 @@ import {layout} from '../../components/layout';
 import {PriorityTag} from '../../components/Tag';
 import {TaskRow} from '../../components/TaskRow';
 import {Txt} from '../../components/Txt';
+import {PRIORITIES} from '../../data/options';
 import {groupTasks} from '../../domain/checklist';
 import {tasksOf} from '../../domain/slices';
 import {useToday} from '../../hooks/useClock';
@@ -19,8 +20,10 @@ import {useAddMany} from './useAddMany';
 import {useLingering} from './useLingering';
 import {useTaskOptions} from './useTaskOptions';
 
-const GROUP = 'group:';
-const TASK = 'task:';
+// A row is a task's id or one of these.
+const HEADINGS = Object.fromEntries(
+  PRIORITIES.map(priority => [priority, {priority}]),
+);
 
 function GroupCount({eventId, priority}) {
   const count = usePicked(get => {
@@ -49,10 +52,10 @@ function GroupHeading({eventId, priority}) {
 }
 
 const Row = ({item, event, ...task}) =>
-  item.startsWith(GROUP) ? (
-    <GroupHeading eventId={event.id} priority={item.slice(GROUP.length)} />
+  item.priority ? (
+    <GroupHeading eventId={event.id} priority={item.priority} />
   ) : (
-    <TaskRow event={event} id={item.slice(TASK.length)} {...task} />
+    <TaskRow event={event} id={item} {...task} />
   );
 
 export function ChecklistTab({event, header}) {
@@ -66,16 +69,17 @@ export function ChecklistTab({event, header}) {
   const [addedId, setAddedId] = useState(null);
 
   // The list follows only which rows there are; each row follows its own task.
-  const items = useLingering(
+  const pickRows = useCallback(
     (get, shown) =>
       groupTasks(get(key) ?? []).flatMap(({priority, tasks}) => [
-        GROUP + priority,
+        HEADINGS[priority],
         ...tasks
-          .filter(task => !hideDone || !task.done || shown.has(TASK + task.id))
-          .map(task => TASK + task.id),
+          .filter(task => !hideDone || !task.done || shown.has(task.id))
+          .map(task => task.id),
       ]),
-    hideDone,
+    [key, hideDone],
   );
+  const items = useLingering(pickRows, hideDone);
 
   const empty = loaded && !addMany.choosing && (
     <EmptyState
@@ -96,7 +100,7 @@ export function ChecklistTab({event, header}) {
         items={items}
         Row={Row}
         rowProps={{event, today, onOpen}}
-        revealed={TASK + addedId}
+        revealed={addedId}
         style={styles.list}
         header={
           <>

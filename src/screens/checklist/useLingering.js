@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {usePickedList} from '../../hooks/useData';
 
 /**
@@ -13,7 +13,9 @@ export function useLingering(pick, epoch) {
     () => ({focused, epoch, shown: new Set()}),
     [focused, epoch],
   );
-  const keys = usePickedList(get => pick(get, visit.shown));
+  const keys = usePickedList(
+    useCallback(get => pick(get, visit.shown), [pick, visit]),
+  );
   useEffect(() => keys.forEach(key => visit.shown.add(key)), [keys, visit]);
   return keys;
 }
