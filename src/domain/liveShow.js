@@ -14,7 +14,10 @@ const ticksOf = rows =>
 export const currentIndex = plan =>
   plan.rows.findIndex(row => !row.segment.done);
 
-export const nextRow = plan => plan.rows.filter(row => !row.segment.done)[1];
+export function nextRow(plan) {
+  const current = currentIndex(plan);
+  return plan.rows.find((row, index) => index > current && !row.segment.done);
+}
 
 export const isRehearsal = (plan, now) =>
   now < plan.start - SHOW_WINDOW || now > plan.end + SHOW_WINDOW;
@@ -109,19 +112,21 @@ export function showSummary(plan, openedAt) {
   };
 }
 
-const marksOf = plan => [
-  ...ticksOf(plan.rows),
-  ...plan.rows.map(row => row.segment.startedAt).filter(at => at !== null),
-];
+const hasMark = (plan, test) =>
+  plan.rows.some(
+    ({segment: {done, doneAt, startedAt}}) =>
+      (done && doneAt !== null && test(doneAt)) ||
+      (startedAt !== null && test(startedAt)),
+  );
 
 /** Whether ticks or a "Starts now" are left over from a rehearsal. */
 export const hasRehearsalMarks = plan =>
-  marksOf(plan).some(at => at < plan.start - HOUR);
+  hasMark(plan, at => at < plan.start - HOUR);
 
 export function isUnderWay(event, plan, now) {
   if (!isActive(event) || currentIndex(plan) < 0) return false;
   if (event.status === 'ongoing' && now <= plan.end + SHOW_WINDOW) return true;
-  return marksOf(plan).some(at => now - at < SHOW_WINDOW);
+  return hasMark(plan, at => now - at < SHOW_WINDOW);
 }
 
 /** Seconds as m:ss or h:mm:ss, with a minus when over. */

@@ -1,10 +1,8 @@
 import {useEffect, useMemo, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {Page} from '../../components/Page';
-import {useLeaveGuard} from '../../components/useLeaveGuard';
 import {currentIndex, hasRehearsalMarks} from '../../domain/liveShow';
 import {usePlan} from '../../hooks/usePlan';
-import {useWords} from '../../hooks/useWords';
 import {hideToast} from '../../services/toast';
 import {ShowContext} from './showContext';
 import {Stage} from './Stage';
@@ -16,7 +14,6 @@ const marksKey = plan =>
   plan.rows.map(({segment}) => `${segment.doneAt} ${segment.startedAt}`).join();
 
 function Show({event, plan, params}) {
-  const {t} = useWords();
   const [firstOpenedAt, setOpenedAt] = useState(Date.now);
   const openedAt = Math.max(firstOpenedAt, params.clearedAt ?? 0);
   const [leftOver, setLeftOver] = useState(
@@ -26,13 +23,6 @@ function Show({event, plan, params}) {
   const row = plan.rows[currentIndex(plan)];
 
   useStartOffer(event, plan, params.resumed);
-  useLeaveGuard(Boolean(row), {
-    icon: 'exit-to-app',
-    title: t('run.leaveTitle'),
-    message: t('run.leaveMessage'),
-    yes: t('run.leave'),
-    no: t('run.stay'),
-  });
   const clear = useLatestCallback(
     async () => (await askToClear()) && setOpenedAt(Date.now()),
   );

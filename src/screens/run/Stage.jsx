@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Buttons';
 import {EmptyState} from '../../components/EmptyState';
 import {layout} from '../../components/layout';
+import {useLeaveGuard} from '../../components/useLeaveGuard';
 import {useWords} from '../../hooks/useWords';
 import {SPACE} from '../../theme/metrics';
 import {Controls} from './Controls';
@@ -41,6 +42,14 @@ export const Stage = memo(function Stage({
   onClear,
   onKeep,
 }) {
+  const {t} = useWords();
+  useLeaveGuard(running, {
+    icon: 'exit-to-app',
+    title: t('run.leaveTitle'),
+    message: t('run.leaveMessage'),
+    yes: t('run.leave'),
+    no: t('run.stay'),
+  });
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sideBySide = width > height && width >= 480;

@@ -78,10 +78,10 @@ export function createPagedTable(storage, table) {
       }
       if (!sameItems(kept, page.records)) edited.set(page, kept);
     }
-    const lastFirst = [...livePages].reverse();
     for (const [group, added] of groupBy(incoming.values(), groupOf)) {
       const home =
-        lastFirst.find(page => page.events.includes(group)) ?? lastFirst[0];
+        livePages.findLast(page => page.events.includes(group)) ??
+        livePages.at(-1);
       await fill([home]);
       edited.set(home, [...(edited.get(home) ?? home.records), ...added]);
     }
@@ -90,19 +90,22 @@ export function createPagedTable(storage, table) {
 
   function layOut(before, edited, large) {
     const entries = {};
-    let lastNumber = Math.max(
-      0,
-      ...before.map(page => Number(page.key.slice(prefix.length))),
-    );
+    let lastNumber;
+    function newKey() {
+      lastNumber ??= Math.max(
+        0,
+        ...before.map(page => Number(page.key.slice(prefix.length))),
+      );
+      return `${prefix}${++lastNumber}`;
+    }
     const pages = before.flatMap(page => {
       const records = edited.get(page);
-      if (!records) return [page];
+      if (!records) return page;
       if (records.length === 0) return [];
       const packed = packPages(records, groupOf, large);
       const keepsKey = page.key !== table || packed.length === 1;
       return packed.map((piece, index) => {
-        const key =
-          index === 0 && keepsKey ? page.key : `${prefix}${++lastNumber}`;
+        const key = index === 0 && keepsKey ? page.key : newKey();
         entries[key] = piece.json;
         return pageOf(key, piece.records);
       });
