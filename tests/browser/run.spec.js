@@ -281,6 +281,42 @@ test('each script begins at its top, in the remembered size', async ({app}) => {
   await expect(app.id('run-script')).toHaveCSS('font-size', '28px');
 });
 
+test("only the current segment's script shows, whichever way the show moves", async ({
+  app,
+}) => {
+  const parts = times(4, index =>
+    aSegment({position: index, script: `Script ${index + 1}`}),
+  );
+  await resume(app, {}, parts, at('18:05'));
+  const shows = text => expect(app.id('run-script')).toHaveText([text]);
+  await shows('Script 1');
+  await app.done();
+  await shows('Script 2');
+  await app.button('Undo').click();
+  await shows('Script 1');
+
+  await app.button('Running order').click();
+  await app.id('order-row').nth(1).getByRole('checkbox').click();
+  await app.button('Edit rundown').click();
+  await app.id('segment-row').nth(2).click();
+  await app.fill({Script: 'Rewritten'});
+  await app.button('Save').click();
+  await app.button('Back').click();
+  await app.button('Back').click();
+  await shows('Script 1');
+  await app.done();
+  await shows('Rewritten');
+});
+
+test('Done shows a press as the finger lands', async ({app, page}) => {
+  await resume(app, {}, programme([10, 20]), at('18:05'));
+  await app.id('run-done').hover();
+  await expect(app.id('run-done')).toHaveCSS('opacity', '1');
+  await page.clock.pauseAt(at('18:06'));
+  await page.mouse.down();
+  await expect(app.id('run-done')).toHaveCSS('opacity', '0.55');
+});
+
 test('a slip in the running order, mended at once, leaves the timer alone', async ({
   app,
 }) => {

@@ -7,8 +7,8 @@ const rundown = async app => {
   await app.openEvent();
 };
 
-test('a drag by touch survives a reload', async ({app, page}) => {
-  await rundown(app);
+/** A finger on the first handle: `touch(type, down)` is that far below it. */
+async function onHandle({page, ...app}) {
   const box = await app.button('Options for Part 1').boundingBox();
   const session = await page.context().newCDPSession(page);
   const touch = (type, down) =>
@@ -17,6 +17,12 @@ test('a drag by touch survives a reload', async ({app, page}) => {
       touchPoints:
         down === undefined ? [] : [{x: box.x + 20, y: box.y + 20 + down}],
     });
+  return {box, touch};
+}
+
+test('a drag by touch survives a reload', async ({app, page}) => {
+  await rundown(app);
+  const {box, touch} = await onHandle(app);
   await touch('touchStart', 0);
   await page.waitForTimeout(400);
   for (let down = 8; down <= box.height * 2 + 16; down += 8) {
@@ -29,6 +35,25 @@ test('a drag by touch survives a reload', async ({app, page}) => {
   await app.restart();
   await app.openEvent();
   await expect(app.id('segment-row')).toHaveText(moved);
+});
+
+test('a press on the handle, quick or slow, opens its options and lifts no row', async ({
+  app,
+  page,
+}) => {
+  await rundown(app);
+  const {box, touch} = await onHandle(app);
+  for (const restMs of [0, 20, 80, 250]) {
+    await touch('touchStart', 0);
+    await page.waitForTimeout(restMs);
+    await touch('touchEnd');
+    await expect(app.option('Move down')).toBeVisible();
+    await app.option('Close').click();
+    await expect(app.dialog).toHaveCount(0);
+    await expect
+      .poll(() => app.button('Options for Part 1').boundingBox())
+      .toEqual(box);
+  }
 });
 
 test('Move down reorders without a drag', async ({app}) => {

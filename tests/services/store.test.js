@@ -5,7 +5,11 @@ import {readZip} from '../../src/services/backup/readZip';
 import {writeZip} from '../../src/services/backup/writeZip';
 import {createRepository} from '../../src/services/storage/repository';
 import {createStore} from '../../src/services/storage/store';
-import {createPhoneStorage, failWrites} from '../support/phoneStorage';
+import {
+  createPhoneStorage,
+  failWrites,
+  recordWrites,
+} from '../support/phoneStorage';
 import {allData, anEvent, aSegment, aTask, times} from '../support/records';
 import {storedTables, storedValues} from '../support/storedValues';
 
@@ -28,6 +32,15 @@ async function start(values) {
 }
 
 afterEach(() => jest.useRealTimers());
+
+test('a change is sent to storage before the screen can paint it', async () => {
+  const {storage, store} = await start(await saved());
+  const writes = recordWrites(storage);
+  store.commit(setTaskDone(a, true));
+  // This lets promises run, but no timer or other task.
+  await new Promise(process.nextTick);
+  expect(writes).toHaveLength(1);
+});
 
 test('a failed change is taken back and a later one is kept', async () => {
   const {storage, store} = await start(await saved());
