@@ -1,9 +1,10 @@
 import {memo, useDeferredValue, useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {layout} from '../../components/layout';
 import {Tag} from '../../components/Tag';
 import {Txt} from '../../components/Txt';
-import {nextRow} from '../../domain/liveShow';
 import {withoutId} from '../../domain/lists';
+import {nextRow} from '../../domain/liveShow';
 import {inOrder} from '../../domain/schedule';
 import {useSetting} from '../../hooks/useData';
 import {usePaints} from '../../hooks/useLook';
@@ -75,13 +76,12 @@ function Sheets() {
  * takes no longer for a long script than for a short one.
  */
 export const Script = () => (
-  <View style={styles.sheets}>
+  <View style={layout.fill}>
     <Sheets />
   </View>
 );
 
 const styles = StyleSheet.create({
-  sheets: {flex: 1},
   // Phones hide it by its opacity, browsers by its visibility.
   unseen: {opacity: 0, pointerEvents: 'none', visibility: 'hidden'},
   card: {flex: 1, borderRadius: RADIUS.card},

@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {Txt} from '../../components/Txt';
 import {nextRow} from '../../domain/liveShow';
 import {useIsShort} from '../../hooks/useLook';
@@ -32,7 +31,7 @@ export function CurrentSegment() {
   const compact = useIsShort();
   const {title} = row.segment;
   return (
-    <View>
+    <>
       <Cue lead={t('run.now')} event={event} row={row} />
       <Txt
         type="title"
@@ -44,7 +43,7 @@ export function CurrentSegment() {
         numberOfLines={4}>
         {title}
       </Txt>
-    </View>
+    </>
   );
 }
 
@@ -53,7 +52,7 @@ export function NextSegment() {
   const {t} = useWords();
   const row = nextRow(plan);
   return (
-    <View accessible testID="run-next">
+    <>
       {row && <Cue lead={t('run.next')} event={event} row={row} />}
       <Txt
         type="heading"
@@ -63,6 +62,6 @@ export function NextSegment() {
         maxScale={STAGE_SCALE}>
         {row ? row.segment.title : t('run.last')}
       </Txt>
-    </View>
+    </>
   );
 }

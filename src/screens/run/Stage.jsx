@@ -62,7 +62,11 @@ export const Stage = memo(function Stage({
     <View style={[styles.stage, sideBySide && styles.sideBySide, edges]}>
       <View style={[styles.part, sideBySide ? layout.fill : layout.shrink]}>
         <RunBar eventId={eventId} />
-        {running && <CurrentSegment />}
+        {running && (
+          <View>
+            <CurrentSegment />
+          </View>
+        )}
         {running && <Countdown />}
       </View>
       <View style={[styles.part, sideBySide ? layout.fill : styles.rest]}>
@@ -71,7 +75,11 @@ export const Stage = memo(function Stage({
             <RehearsalNotice onClear={onClear} onKeep={onKeep} />
           )}
           {running && <Script />}
-          {running && <NextSegment />}
+          {running && (
+            <View accessible testID="run-next">
+              <NextSegment />
+            </View>
+          )}
           {!running && !empty && <ShowEnd onClear={onClear} />}
           {empty && <NoRundown eventId={eventId} />}
         </View>
