@@ -43,7 +43,7 @@ export function Preferences({children}) {
   const words = useMemo(() => {
     const format = createFormat(code);
     return {
-      t: remembering(t),
+      t: remembering(t, code),
       format,
       language: {code, ...LANGUAGES[code], dateLocale: format.dateLocale},
     };

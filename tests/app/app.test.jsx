@@ -161,11 +161,14 @@ test("the clock's second redraws only the time labels", async () => {
   await pass(Date.parse('2027-03-20T18:05:10') - Date.now());
   expect(id('run-remaining')).toHaveTextContent('19:50');
 
+  const own = () => id('run-own').children[0];
   for (const remaining of ['19:49', '19:48', '19:47']) {
+    const before = own();
     mockDrawn = [];
     await pass(1000);
     expect(id('run-remaining')).toHaveTextContent(remaining);
-    expect(mockDrawn.sort()).toEqual(['run-clock', 'run-own', 'run-remaining']);
+    expect(own()).not.toBe(before);
+    expect(mockDrawn.sort()).toEqual(['run-clock', 'run-remaining']);
   }
 });
 

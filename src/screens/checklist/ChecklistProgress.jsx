@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {layout} from '../../components/layout';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Readiness} from '../../components/Readiness';
-import {Txt} from '../../components/Txt';
+import {LiveTxt} from '../../components/LiveText';
 import {changeSettings} from '../../domain/changes/settings';
 import {groupTasks, summarise} from '../../domain/checklist';
 import {writeShareText} from '../../domain/paste/writeShareText';
@@ -84,17 +84,17 @@ function Figures({event, today}) {
   const {done, total, percent} = useSummary(event, today);
   return (
     <>
-      <Txt type="title" testID="checklist-percent" maxScale={1.3}>
+      <LiveTxt type="title" testID="checklist-percent" maxScale={1.3}>
         {percent === null ? '—' : format.percent(percent)}
-      </Txt>
+      </LiveTxt>
       <ProgressBar
         label={t('checklist.progress')}
         percent={percent ?? 0}
         style={layout.fill}
       />
-      <Txt type="strong" maxScale={1.3} style={total === 0 && styles.alone}>
+      <LiveTxt type="strong" maxScale={1.3} style={total === 0 && styles.alone}>
         {`${done}/${total}`}
-      </Txt>
+      </LiveTxt>
     </>
   );
 }

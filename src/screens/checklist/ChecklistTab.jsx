@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {layout} from '../../components/layout';
 import {PriorityTag} from '../../components/Tag';
 import {TaskRow} from '../../components/TaskRow';
-import {Txt} from '../../components/Txt';
+import {LiveTxt} from '../../components/LiveText';
 import {PRIORITIES} from '../../data/options';
 import {groupTasks} from '../../domain/checklist';
 import {tasksOf} from '../../domain/slices';
@@ -33,9 +33,9 @@ function GroupCount({eventId, priority}) {
     return `${tasks.filter(task => task.done).length}/${tasks.length}`;
   });
   return (
-    <Txt type="small" tone="muted">
+    <LiveTxt type="small" tone="muted">
       {count}
-    </Txt>
+    </LiveTxt>
   );
 }
 

@@ -24,7 +24,6 @@ export function Controls() {
   const {t} = useWords();
   const navigation = useNavigation();
   const commit = useCommit();
-  const segments = plan.rows.map(each => each.segment);
   const {once, settled} = useOneTap();
 
   async function finish() {
@@ -39,7 +38,7 @@ export function Controls() {
     once(() => (segment ? commit(tickSegment(segment, Date.now())) : finish())),
   );
   const undo = useLatestCallback(() =>
-    commit(untickSegment(lastTicked(segments))),
+    commit(untickSegment(lastTicked(plan.rows.map(each => each.segment)))),
   );
   const main = segment
     ? {
@@ -59,7 +58,7 @@ export function Controls() {
         kind="soft"
         icon="undo"
         label={t('common.undo')}
-        disabled={!segments.some(each => each.done)}
+        disabled={!plan.rows.some(each => each.segment.done)}
         onPress={undo}
         style={styles.undo}
       />

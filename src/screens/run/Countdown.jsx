@@ -1,9 +1,9 @@
-import {memo, useState} from 'react';
+import {createContext, memo, useContext, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {Glyph} from '../../components/Glyph';
 import {layout} from '../../components/layout';
-import {Tag} from '../../components/Tag';
+import {LiveTag, LiveTxt} from '../../components/LiveText';
 import {Touch} from '../../components/Touch';
 import {Txt} from '../../components/Txt';
 import {startSegment} from '../../domain/changes/segments';
@@ -20,18 +20,28 @@ const START_WIDTH = 76;
 // How wide a bold figure is, as a share of its size.
 const FIGURE_WIDTH = 0.62;
 
-function useTiming() {
+const TimingContext = createContext(null);
+
+function Timed({children}) {
   const {plan, openedAt} = useShow();
-  return showTiming(plan, useSecond(), openedAt);
+  return (
+    <TimingContext.Provider value={showTiming(plan, useSecond(), openedAt)}>
+      {children}
+    </TimingContext.Provider>
+  );
 }
 
 function Remaining({room}) {
-  const {rehearsal, ownLeft, remaining} = useTiming();
+  const {rehearsal, ownLeft, remaining} = useContext(TimingContext);
   const seconds = rehearsal ? ownLeft : remaining;
   const text = countdownText(seconds);
   const tallest = useIsShort() ? 56 : 84;
+  const style = useMemo(
+    () => [layout.fill, layout.figures, {lineHeight: tallest * 1.1}],
+    [tallest],
+  );
   return (
-    <Txt
+    <LiveTxt
       type="title"
       role="timer"
       testID="run-remaining"
@@ -39,17 +49,18 @@ function Remaining({room}) {
       size={Math.floor(Math.min(tallest, room / (text.length * FIGURE_WIDTH)))}
       maxScale={1}
       numberOfLines={1}
-      style={[layout.fill, layout.figures, {lineHeight: tallest * 1.1}]}>
+      style={style}>
       {text}
-    </Txt>
+    </LiveTxt>
   );
 }
 
 function Facts() {
   const {event, row} = useShow();
   const bare = useIsShort();
-  return timingFacts(useWords(), useTiming(), event, row.segment).map(fact => (
-    <Tag
+  const timing = useContext(TimingContext);
+  return timingFacts(useWords(), timing, event, row.segment).map(fact => (
+    <LiveTag
       key={fact.testID}
       ground={fact.tone ? undefined : 'soft'}
       bare={bare}
@@ -85,7 +96,7 @@ export function Countdown() {
   const {width, height} = useWindowDimensions();
   const [room, setRoom] = useState(Math.min(width, height) - 2 * SPACE.md);
   return (
-    <>
+    <Timed>
       <View
         style={layout.row}
         onLayout={({nativeEvent}) =>
@@ -100,7 +111,7 @@ export function Countdown() {
         contentContainerStyle={layout.wrap}>
         <Facts />
       </ScrollView>
-    </>
+    </Timed>
   );
 }
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/Buttons';
 import {layout} from '../../components/layout';
 import {ProgressBar} from '../../components/ProgressBar';
-import {Txt} from '../../components/Txt';
+import {LiveTxt} from '../../components/LiveText';
 import {SCRIPT_SIZES} from '../../data/options';
 import {changeSettings} from '../../domain/changes/settings';
 import {percentDone} from '../../domain/checklist';
@@ -13,18 +13,20 @@ import {useSetting} from '../../hooks/useData';
 import {useWords} from '../../hooks/useWords';
 import {STAGE_SCALE, useShow} from './showContext';
 
+const CLOCK_STYLE = [layout.fill, layout.centred, layout.figures];
+
 function LiveClock() {
   const {format, language} = useWords();
   return (
-    <Txt
+    <LiveTxt
       type="title"
       size={language.twelveHour ? 16 : 20}
       testID="run-clock"
       maxScale={1}
       numberOfLines={1}
-      style={[layout.fill, layout.centred, layout.figures]}>
+      style={CLOCK_STYLE}>
       {format.clock(useSecond())}
-    </Txt>
+    </LiveTxt>
   );
 }
 
@@ -70,11 +72,11 @@ function Progress() {
         percent={percentDone(done, rows.length) ?? 0}
         style={layout.fill}
       />
-      <Txt
+      <LiveTxt
         type="small"
         tone="muted"
         testID="run-progress"
-        maxScale={STAGE_SCALE}>{`${done}/${rows.length}`}</Txt>
+        maxScale={STAGE_SCALE}>{`${done}/${rows.length}`}</LiveTxt>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {Txt} from '../../components/Txt';
+import {LiveTxt} from '../../components/LiveText';
 import {nextRow} from '../../domain/liveShow';
 import {useIsShort} from '../../hooks/useLook';
 import {joinFacts, useWords} from '../../hooks/useWords';
@@ -8,13 +8,13 @@ function Cue({lead, event, row: {segment, start}}) {
   const {t, format} = useWords();
   const time = format.showTime(start, event.date);
   return (
-    <Txt type="small" tone="muted" numberOfLines={1} maxScale={STAGE_SCALE}>
+    <LiveTxt type="small" tone="muted" numberOfLines={1} maxScale={STAGE_SCALE}>
       {joinFacts([
         lead,
         segment.startMode === 'fixed' ? t('run.fixedAt', {time}) : time,
         segment.person,
       ])}
-    </Txt>
+    </LiveTxt>
   );
 }
 
@@ -33,7 +33,7 @@ export function CurrentSegment() {
   return (
     <>
       <Cue lead={t('run.now')} event={event} row={row} />
-      <Txt
+      <LiveTxt
         type="title"
         role="heading"
         aria-live="polite"
@@ -42,7 +42,7 @@ export function CurrentSegment() {
         maxScale={1}
         numberOfLines={4}>
         {title}
-      </Txt>
+      </LiveTxt>
     </>
   );
 }
@@ -54,14 +54,14 @@ export function NextSegment() {
   return (
     <>
       {row && <Cue lead={t('run.next')} event={event} row={row} />}
-      <Txt
+      <LiveTxt
         type="heading"
         size={19}
         tone={row ? 'text' : 'muted'}
         numberOfLines={1}
         maxScale={STAGE_SCALE}>
         {row ? row.segment.title : t('run.last')}
-      </Txt>
+      </LiveTxt>
     </>
   );
 }
