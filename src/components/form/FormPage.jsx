@@ -13,8 +13,8 @@ import {useRevealScroll} from '../useRevealScroll';
 import {RevealContext} from './useFormField';
 
 /**
- * A form, to go in a Page. `save(fields)` and `remove()` resolve true once stored; until
- * then the form stays, so a failed write loses nothing. `onSaved` leaves it.
+ * A form, to go in a Page. `save(fields)` and `remove()` resolve true once stored;
+ * until then the form stays, so a failed write loses nothing. `onSaved` leaves it.
  * `another` is `{label, next}`: a second button that saves and starts afresh.
  */
 export function Form({
